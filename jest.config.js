@@ -1,0 +1,50 @@
+const ESM_PACKAGES = ['p-timeout'];
+const NATIVE_PACKAGES = [
+  ...ESM_PACKAGES,
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  '@?firebase',
+  '@rnmapbox',
+  '@shopify',
+  '@stripe',
+  'standard-navigation',
+];
+
+const createIgnorePatterns = (packages) => [`/node_modules/(?!${packages.join('|')})`];
+
+const createNodeProject = (name, options) => ({
+  displayName: name,
+  testEnvironment: 'node',
+  roots: ['<rootDir>/test'],
+  testMatch: [`<rootDir>/test/${name}/**/*.test.js`],
+  transform: {
+    '\\.js$': ['babel-jest', { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] }],
+  },
+  transformIgnorePatterns: createIgnorePatterns(ESM_PACKAGES),
+  ...options,
+});
+
+const createNativeProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/test'],
+  testMatch: ['<rootDir>/test/native/**/*.test.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    ...createIgnorePatterns(NATIVE_PACKAGES),
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
+export default {
+  testTimeout: 120_000,
+  projects: [
+    createNodeProject('unit'),
+    createNodeProject('rules'),
+    createNodeProject('functions'),
+    createNativeProject('android'),
+    createNativeProject('ios'),
+  ],
+};
