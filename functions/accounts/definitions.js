@@ -1,0 +1,2 @@
+export { createAccount } from './createAccount.js';
+export { createProviderProfile } from './createProviderProfile.js';

@@ -1,0 +1,35 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+
+// A date key is a calendar date as "yyyy-MM-dd"; a time of day is "HH:mm".
+
+const formatters = new Map();
+
+// date-fns-tz formats through the device's own zone, which shifts times inside that zone's DST gap.
+function getZonedParts(date, timeZone) {
+  if (!formatters.has(timeZone)) {
+    const digits = '2-digit';
+    const fields = { year: 'numeric', month: digits, day: digits, hour: digits, minute: digits };
+    formatters.set(timeZone, new Intl.DateTimeFormat('en-US', { timeZone, hourCycle: 'h23', ...fields }));
+  }
+  const [month, day, year, hour, minute] = formatters.get(timeZone).format(date).match(/\d+/g);
+  return { dateKey: `${year}-${month}-${day}`, timeOfDay: `${hour}:${minute}` };
+}
+
+export const getDateKey = (date, timeZone) => getZonedParts(date, timeZone).dateKey;
+
+export const getTimeOfDay = (date, timeZone) => getZonedParts(date, timeZone).timeOfDay;
+
+/** Returns the instant at which clocks in `timeZone` show `timeOfDay` on `dateKey`. */
+export const createZonedDate = (dateKey, timeOfDay, timeZone) =>
+  fromZonedTime(`${dateKey}T${timeOfDay}:00`, timeZone);
+
+/** Returns 0 for Sunday to 6 for Saturday. */
+export const getWeekday = (dateKey) => new Date(dateKey).getUTCDay();
+
+export const countDaysBetween = (startDateKey, endDateKey) =>
+  (Date.parse(endDateKey) - Date.parse(startDateKey)) / millisecondsInDay;
+
+/** Returns the number of midnights in `timeZone` between `start` and `end`. */
+export const countNights = ({ start, end, timeZone }) =>
+  countDaysBetween(getDateKey(start, timeZone), getDateKey(end, timeZone));

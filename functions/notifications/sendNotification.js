@@ -1,0 +1,24 @@
+/**
+ * Sends one push. Never rejects: a failed send is logged.
+ * @param {string} userId The recipient.
+ * @param {object} notification
+ * @param {string} notification.id Stable per event, so that a retry notifies once.
+ * @param {string} notification.type
+ * @param {string} notification.title
+ * @param {string} notification.body
+ * @param {string} notification.link The app path to open, from domain/links.js.
+ * @param {string} [notification.actorId] The user whose name or words the text contains.
+ * @param {string} [notification.bookingId]
+ */
+export async function sendNotification(context, userId, notification) {
+  try {
+    await context.pushSender.send(userId, {
+      actorId: null,
+      bookingId: null,
+      ...notification,
+      createdAt: context.getNow(),
+    });
+  } catch (error) {
+    context.logger.error('pushSender.send failed', { notificationId: notification.id, cause: error.message });
+  }
+}
