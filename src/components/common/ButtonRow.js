@@ -1,0 +1,19 @@
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../styles/theme.js';
+
+/** Lays buttons side by side, and stacks them when their labels do not fit. */
+function ButtonRow({ children }) {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+  cell: { flexGrow: 1, minWidth: '35%', maxWidth: '100%' },
+});
+
+export default ButtonRow;

@@ -1,0 +1,5 @@
+function SvgRouteMap() {
+  return null;
+}
+
+export default SvgRouteMap;

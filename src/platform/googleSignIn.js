@@ -1,0 +1,25 @@
+import { GoogleSignin, isSuccessResponse } from '@react-native-google-signin/google-signin';
+
+/**
+ * @typedef {object} GoogleSignIn
+ * @property {() => Promise<string | null>} requestIdToken Resolves to null if the user cancels.
+ * @property {() => Promise<unknown>} signOut Makes the next request show the account chooser.
+ */
+
+/** @returns {GoogleSignIn} */
+export function createGoogleSignIn({ webClientId, iosClientId }) {
+  GoogleSignin.configure({ webClientId, iosClientId });
+  let pendingRequest = null;
+
+  async function signIn() {
+    await GoogleSignin.hasPlayServices({ showPlayServicesUpdateDialog: true });
+    const response = await GoogleSignin.signIn();
+    return isSuccessResponse(response) ? response.data.idToken : null;
+  }
+
+  return {
+    // The library rejects overlapping calls, so a retry joins the pending request.
+    requestIdToken: () => (pendingRequest ??= signIn().finally(() => (pendingRequest = null))),
+    signOut: () => GoogleSignin.signOut(),
+  };
+}

@@ -1,0 +1,5 @@
+function EditProfileScreen() {
+  return null;
+}
+
+export default EditProfileScreen;

@@ -1,0 +1,5 @@
+function SettingsScreen() {
+  return null;
+}
+
+export default SettingsScreen;

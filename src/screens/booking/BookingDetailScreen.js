@@ -1,0 +1,5 @@
+function BookingDetailScreen() {
+  return null;
+}
+
+export default BookingDetailScreen;

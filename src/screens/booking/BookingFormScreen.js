@@ -1,0 +1,5 @@
+function BookingFormScreen() {
+  return null;
+}
+
+export default BookingFormScreen;

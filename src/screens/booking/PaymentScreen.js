@@ -1,0 +1,5 @@
+function PaymentScreen() {
+  return null;
+}
+
+export default PaymentScreen;

@@ -1,0 +1,5 @@
+function UpdatePaymentScreen() {
+  return null;
+}
+
+export default UpdatePaymentScreen;

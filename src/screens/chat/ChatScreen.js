@@ -1,0 +1,5 @@
+function ChatScreen() {
+  return null;
+}
+
+export default ChatScreen;

@@ -1,0 +1,5 @@
+function InboxScreen() {
+  return null;
+}
+
+export default InboxScreen;

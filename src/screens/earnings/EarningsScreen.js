@@ -1,0 +1,5 @@
+function EarningsScreen() {
+  return null;
+}
+
+export default EarningsScreen;

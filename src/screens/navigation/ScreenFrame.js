@@ -1,0 +1,37 @@
+import { useIsFocused } from '@react-navigation/native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import HeaderBar from '../../components/navigation/HeaderBar.js';
+import OfflineBanner from '../../components/navigation/OfflineBanner.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { colors } from '../../styles/theme.js';
+
+const TAB_EDGES = ['top', 'right'];
+
+/**
+ * Wraps every screen in its insets, keyboard avoidance, header and banners.
+ * A screen changes its header with `navigation.setOptions({ title, headerRight })`.
+ */
+function ScreenFrame({ navigation, options, isTab, children }) {
+  const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
+  const canGoBack = !isTab && navigation.canGoBack();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+      <SafeAreaView edges={isTab ? TAB_EDGES : undefined} style={styles.frame}>
+        <HeaderBar title={options.title} onBack={canGoBack ? navigation.goBack : undefined}>
+          {options.headerRight?.()}
+        </HeaderBar>
+        {isFocused && !isOnline && <OfflineBanner />}
+        <View style={styles.content}>{children}</View>
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: colors.surface },
+  content: { flex: 1, backgroundColor: colors.background },
+});
+
+export default ScreenFrame;

@@ -1,0 +1,5 @@
+function PetFormScreen() {
+  return null;
+}
+
+export default PetFormScreen;

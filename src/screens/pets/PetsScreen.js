@@ -1,0 +1,5 @@
+function PetsScreen() {
+  return null;
+}
+
+export default PetsScreen;

@@ -1,0 +1,5 @@
+function ProviderAboutScreen() {
+  return null;
+}
+
+export default ProviderAboutScreen;

@@ -1,0 +1,5 @@
+function ProviderAddressScreen() {
+  return null;
+}
+
+export default ProviderAddressScreen;

@@ -1,0 +1,5 @@
+function ProviderScheduleScreen() {
+  return null;
+}
+
+export default ProviderScheduleScreen;

@@ -1,0 +1,5 @@
+function ProviderServicesScreen() {
+  return null;
+}
+
+export default ProviderServicesScreen;

@@ -1,0 +1,5 @@
+function ProviderSetupScreen() {
+  return null;
+}
+
+export default ProviderSetupScreen;

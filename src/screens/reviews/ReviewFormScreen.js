@@ -1,0 +1,5 @@
+function ReviewFormScreen() {
+  return null;
+}
+
+export default ReviewFormScreen;

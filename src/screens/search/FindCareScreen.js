@@ -1,0 +1,5 @@
+function FindCareScreen() {
+  return null;
+}
+
+export default FindCareScreen;

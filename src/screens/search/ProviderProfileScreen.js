@@ -1,0 +1,5 @@
+function ProviderProfileScreen() {
+  return null;
+}
+
+export default ProviderProfileScreen;

@@ -1,0 +1,5 @@
+function IdentityCheckScreen() {
+  return null;
+}
+
+export default IdentityCheckScreen;

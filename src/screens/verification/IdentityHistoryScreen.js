@@ -1,0 +1,5 @@
+function IdentityHistoryScreen() {
+  return null;
+}
+
+export default IdentityHistoryScreen;

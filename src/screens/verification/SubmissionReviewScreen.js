@@ -1,0 +1,5 @@
+function SubmissionReviewScreen() {
+  return null;
+}
+
+export default SubmissionReviewScreen;

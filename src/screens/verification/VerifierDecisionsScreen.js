@@ -1,0 +1,5 @@
+function VerifierDecisionsScreen() {
+  return null;
+}
+
+export default VerifierDecisionsScreen;

@@ -1,0 +1,5 @@
+function VerifierQueueScreen() {
+  return null;
+}
+
+export default VerifierQueueScreen;

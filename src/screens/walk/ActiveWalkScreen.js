@@ -1,0 +1,5 @@
+function ActiveWalkScreen() {
+  return null;
+}
+
+export default ActiveWalkScreen;

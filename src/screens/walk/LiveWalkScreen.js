@@ -1,0 +1,5 @@
+function LiveWalkScreen() {
+  return null;
+}
+
+export default LiveWalkScreen;

@@ -1,0 +1,5 @@
+function WalkSummaryScreen() {
+  return null;
+}
+
+export default WalkSummaryScreen;

@@ -1,0 +1,74 @@
+import { LIMITS } from '../../functions/domain/limits.js';
+import { REVIEW_WINDOW_DAYS, WALK_EARLY_START_MINUTES } from '../../functions/domain/timeWindows.js';
+
+/** The wording of each refusal. Repeating the same request would not help, so these offer no retry. */
+const REFUSAL_MESSAGES = {
+  unauthenticated: 'Please sign in again.',
+  'account-missing': 'This account is no longer active. Please sign in again.',
+  'role-required': 'Your account doesn’t have access to this.',
+  'permission-denied': 'This isn’t available to your account.',
+  'invalid-input': 'Some of the details weren’t accepted. Check them and try again.',
+  'not-found': 'We couldn’t find this. It may have been removed.',
+  'daily-limit-exceeded': ({ limit }) => `You’ve reached the limit of ${limit} a day. Try again tomorrow.`,
+
+  'pet-in-active-booking': 'This pet has an active booking. You can delete them once it has ended.',
+  'pet-not-found': 'One of these pets is no longer in My Pets. Choose your pets again.',
+  'self-booking': 'You can’t book yourself.',
+  'provider-not-verified': 'Bookings need an approved ID check, and this provider doesn’t have one now.',
+  'service-not-offered': 'This provider no longer offers that service.',
+  'start-in-past': 'That start time has passed. Choose a later one.',
+  'start-too-far': `You can book up to ${LIMITS.advanceDays} days ahead.`,
+  'end-before-start': 'The end must be after the start.',
+  'walk-too-long': `A walk can last up to ${LIMITS.walkHours} hours.`,
+  'stay-too-long': `A stay can last up to ${LIMITS.stayDays} days.`,
+  'boarding-without-night': 'Boarding needs at least one night. For a single day, choose daycare.',
+  'outside-availability': 'The provider isn’t available then. Choose another time.',
+  'price-changed': 'The price has changed. Check the new total before you book.',
+  'invalid-transition': 'This booking has changed, so that is no longer possible.',
+  'booking-expired': 'This booking has expired.',
+  'booking-not-due': 'This booking hasn’t expired yet.',
+  'walk-overlap': 'You’ve already accepted another walk at that time.',
+  'walk-too-early': `Available ${WALK_EARLY_START_MINUTES} min before start`,
+  'check-in-too-early': 'Available from the first day of the stay',
+
+  'card-declined': 'Your card was declined. Try another card.',
+  'card-authentication-failed': 'Your bank couldn’t confirm this payment. Try again or use another card.',
+
+  'walk-already-active': 'You already have a walk running. End it before you start another.',
+
+  'image-unreadable': 'That file isn’t a photo we can read. Use a JPEG, PNG or WebP image.',
+  'image-truncated': 'That photo is incomplete or damaged. Take or choose it again.',
+  'image-too-many-bytes': `That photo is larger than ${LIMITS.uploadBytes / 2 ** 20} MB. Choose a smaller one.`,
+  'image-too-many-pixels': `That photo has more than ${LIMITS.uploadPixels / 1e6} megapixels. Choose a smaller one.`,
+  'image-missing': 'One of your photos has expired. Please take it again.',
+  'submission-pending': 'Your ID is already being reviewed.',
+  'already-decided': 'Another verifier has already decided this submission.',
+  'self-review': 'You can’t review your own submission.',
+
+  'already-reviewed': 'You’ve already reviewed this booking.',
+  'review-window-closed': `Reviews can be written for ${REVIEW_WINDOW_DAYS} days after a booking is completed.`,
+  'booking-in-progress': 'You can’t delete your account while a booking is in progress.',
+  'unpaid-earnings': 'You have earnings that haven’t been paid out yet.',
+};
+
+// The Functions SDK reports a failed fetch as `functions/internal`.
+const NETWORK_ERROR_CODES = [
+  'offline',
+  'unavailable',
+  'auth/network-request-failed',
+  'functions/internal',
+  'functions/unavailable',
+];
+const TIMEOUT_ERROR_CODES = ['timeout', 'functions/deadline-exceeded'];
+
+export const isRetryableError = (error) => !Object.hasOwn(REFUSAL_MESSAGES, error.code);
+
+/** Returns the text to show for `error`, which needs only a `code`. */
+export function getErrorMessage({ code, details }) {
+  const refusal = REFUSAL_MESSAGES[code];
+  if (refusal) return typeof refusal === 'function' ? refusal(details) : refusal;
+  if (code === 'payment-unavailable') return 'Payments aren’t responding right now. Try again in a moment.';
+  if (TIMEOUT_ERROR_CODES.includes(code)) return 'This is taking longer than usual. Check your connection.';
+  if (NETWORK_ERROR_CODES.includes(code)) return 'We can’t reach Amblepaw. Check your connection.';
+  return 'Something went wrong. Please try again.';
+}
