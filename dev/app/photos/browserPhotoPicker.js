@@ -1,0 +1,1 @@
+export { photoPicker as browserPhotoPicker } from '../../../src/platform/photoPicker.js';

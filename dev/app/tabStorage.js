@@ -1,0 +1,10 @@
+/** The AsyncStorage methods that the app uses, on sessionStorage, so that each tab is its own device. */
+export const tabStorage = {
+  getItem: async (key) => sessionStorage.getItem(key),
+  setItem: async (key, value) => sessionStorage.setItem(key, value),
+  removeItem: async (key) => sessionStorage.removeItem(key),
+  getAllKeys: async () => Object.keys(sessionStorage),
+  multiGet: async (keys) => keys.map((key) => [key, sessionStorage.getItem(key)]),
+  multiSet: async (entries) => entries.forEach(([key, value]) => sessionStorage.setItem(key, value)),
+  multiRemove: async (keys) => keys.forEach((key) => sessionStorage.removeItem(key)),
+};

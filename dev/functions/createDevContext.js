@@ -1,0 +1,28 @@
+import { randomUUID } from 'node:crypto';
+import { initializeApp } from 'firebase-admin/app';
+import { createContext } from '../../functions/createContext.js';
+import { createStripeGateway } from '../../functions/payments/stripeGateway.js';
+import { CURRENCY, FUNCTIONS_URL, HOST, PORTS, PROJECT_ID, STRIPE_WEBHOOK_SECRET } from '../environment.js';
+
+/** Returns a Context on the emulators and the dev server's fakes. */
+export function createDevContext({ projectId = PROJECT_ID, ...dependencies } = {}) {
+  Object.assign(process.env, {
+    FIRESTORE_EMULATOR_HOST: `${HOST}:${PORTS.firestore}`,
+    FIREBASE_AUTH_EMULATOR_HOST: `${HOST}:${PORTS.auth}`,
+    METADATA_SERVER_DETECTION: 'none',
+  });
+  return createContext(initializeApp({ projectId }, randomUUID()), {
+    config: {
+      currency: CURRENCY,
+      country: 'US',
+      functionsUrl: FUNCTIONS_URL,
+      imageLinkSecret: 'local-link-secret',
+    },
+    paymentGateway: createStripeGateway({
+      secretKey: 'sk_test_local',
+      webhookSecret: STRIPE_WEBHOOK_SECRET,
+      clientOptions: { protocol: 'http', host: HOST, port: PORTS.devServer },
+    }),
+    ...dependencies,
+  });
+}

@@ -1,0 +1,5 @@
+import { createFunctions } from '../../functions/createFunctions.js';
+import { createDevContext } from './createDevContext.js';
+
+export const api = createFunctions(createDevContext);
+export { runBaselineTransaction } from './runBaselineTransaction.js';
