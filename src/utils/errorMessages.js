@@ -35,6 +35,8 @@ const REFUSAL_MESSAGES = {
   'card-authentication-failed': 'Your bank couldn’t confirm this payment. Try again or use another card.',
 
   'walk-already-active': 'You already have a walk running. End it before you start another.',
+  'walk-active': 'You can’t sign out during a walk. End the walk first.',
+  'walk-unsent': 'Your last walk hasn’t finished uploading. Reconnect, then sign out.',
 
   'image-unreadable': 'That file isn’t a photo we can read. Use a JPEG, PNG or WebP image.',
   'image-truncated': 'That photo is incomplete or damaged. Take or choose it again.',
