@@ -1,8 +1,8 @@
 // Every Cloud Function, by name.
 export * from './accounts/definitions.js';
 export * from './bookings/definitions.js';
+export * from './chat/definitions.js';
 export * from './images/definitions.js';
-export * from './notifications/definitions.js';
 export * from './payments/definitions.js';
 export * from './pets/definitions.js';
 export * from './reviews/definitions.js';

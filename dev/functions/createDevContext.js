@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
 import { createContext } from '../../functions/createContext.js';
+import { createInboxPushSender } from '../../functions/notifications/inboxPushSender.js';
 import { createStripeGateway } from '../../functions/payments/stripeGateway.js';
 import { CURRENCY, FUNCTIONS_URL, HOST, PORTS, PROJECT_ID, STRIPE_WEBHOOK_SECRET } from '../environment.js';
+import { createRecordingPushSender } from './recordingPushSender.js';
 
 /** Returns a Context on the emulators and the dev server's fakes. */
 export function createDevContext({ projectId = PROJECT_ID, ...dependencies } = {}) {
@@ -11,7 +14,8 @@ export function createDevContext({ projectId = PROJECT_ID, ...dependencies } = {
     FIREBASE_AUTH_EMULATOR_HOST: `${HOST}:${PORTS.auth}`,
     METADATA_SERVER_DETECTION: 'none',
   });
-  return createContext(initializeApp({ projectId }, randomUUID()), {
+  const app = initializeApp({ projectId }, randomUUID());
+  return createContext(app, {
     config: {
       currency: CURRENCY,
       country: 'US',
@@ -23,6 +27,7 @@ export function createDevContext({ projectId = PROJECT_ID, ...dependencies } = {
       webhookSecret: STRIPE_WEBHOOK_SECRET,
       clientOptions: { protocol: 'http', host: HOST, port: PORTS.devServer },
     }),
+    pushSender: createRecordingPushSender(createInboxPushSender(getFirestore(app))),
     ...dependencies,
   });
 }
