@@ -20,6 +20,7 @@ export function parseDecimalCandidates(text) {
     .normalize('NFKC')
     .replace(NON_LATIN_DIGIT, convertDigit)
     .replace('\u066b', '.')
+    .replace(/\u066c/g, ' ')
     .trim();
   if (!/\d/.test(normalizedText)) return [];
   const ambiguous = AMBIGUOUS.exec(normalizedText);

@@ -1,1 +1,1 @@
-export {};
+export { deletePet } from './deletePet.js';

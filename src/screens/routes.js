@@ -13,7 +13,6 @@ import HomeScreen from './home/HomeScreen.js';
 import PetFormScreen from './pets/PetFormScreen.js';
 import PetsScreen from './pets/PetsScreen.js';
 import ProviderAboutScreen from './providerSetup/ProviderAboutScreen.js';
-import ProviderAddressScreen from './providerSetup/ProviderAddressScreen.js';
 import ProviderScheduleScreen from './providerSetup/ProviderScheduleScreen.js';
 import ProviderServicesScreen from './providerSetup/ProviderServicesScreen.js';
 import ProviderSetupScreen from './providerSetup/ProviderSetupScreen.js';
@@ -153,12 +152,6 @@ export const STACK_ROUTES = [
     path: 'provider-setup/availability',
     component: ProviderScheduleScreen,
     title: 'Weekly availability',
-  },
-  {
-    name: 'ProviderAddress',
-    path: 'provider-setup/address',
-    component: ProviderAddressScreen,
-    title: 'Home address',
   },
   {
     name: 'IdentityCheck',

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { petFormSchema } from '../../../functions/domain/schemas/pet.js';
+import { savePet } from '../../api/pets.js';
+import Button from '../../components/common/Button.js';
+import ChoiceField from '../../components/common/ChoiceField.js';
+import DraftNotice from '../../components/common/DraftNotice.js';
+import FormField from '../../components/common/FormField.js';
+import ScrollScreen from '../../components/common/ScrollScreen.js';
+import { useCurrentUser } from '../../context/CurrentUserContext.js';
+import { useServices } from '../../context/ServicesContext.js';
+import { useCloseScreen } from '../../hooks/useCloseScreen.js';
+import { useDraftForm } from '../../hooks/useDraftForm.js';
+import { SPECIES_LABELS } from '../../utils/labels.js';
+import DeletePetAction from './DeletePetAction.js';
+
+const SPECIES_OPTIONS = Object.entries(SPECIES_LABELS).map(([value, { name, icon }]) => ({
+  value,
+  label: name,
+  icon,
+}));
+
+/** Edits `pet`, or adds a new one. */
+function PetForm({ pet }) {
+  const { backend } = useServices();
+  const user = useCurrentUser();
+  const closeScreen = useCloseScreen();
+  const [isUploading, setIsUploading] = useState(false);
+  const form = useDraftForm({
+    draftName: `pet:${pet?.id ?? 'new'}`,
+    schema: petFormSchema,
+    defaultValues: {
+      name: pet?.name ?? '',
+      species: pet?.species ?? 'dog',
+      breed: pet?.breed ?? '',
+      weightKg: String(pet?.weightKg ?? ''),
+      notes: pet?.notes ?? '',
+      photoUrl: pet?.photoUrl ?? null,
+    },
+    onSubmit: (fields, { requestId }) =>
+      savePet(backend, pet?.id ?? requestId, { ...fields, ownerId: user.id }),
+    onSuccess: closeScreen,
+  });
+
+  return (
+    <ScrollScreen
+      footer={
+        <Button label="Save" isLoading={form.isPending} isDisabled={isUploading} onPress={form.submit} />
+      }
+    >
+      <DraftNotice form={form} />
+      <FormField form={form} name="name" label="Name" autoCapitalize="words" />
+      <FormField
+        form={form}
+        name="species"
+        label="Species"
+        component={ChoiceField}
+        options={SPECIES_OPTIONS}
+        isCompact
+      />
+      <FormField form={form} name="breed" label="Breed (optional)" autoCapitalize="words" />
+      <FormField form={form} name="weightKg" label="Weight in kg (optional)" inputMode="decimal" />
+      <FormField
+        form={form}
+        name="notes"
+        label="Notes (optional)"
+        hint="Temperament, medication, your vet. Shared with the people you book."
+        multiline
+      />
+      {/*PHOTO*/}
+      {pet && <DeletePetAction pet={pet} onDeleted={() => form.discardDraft().then(closeScreen)} />}
+    </ScrollScreen>
+  );
+}
+
+export default PetForm;

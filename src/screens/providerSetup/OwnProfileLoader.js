@@ -1,0 +1,24 @@
+import { createProviderProfile, subscribeToProviderProfile } from '../../api/providerProfiles.js';
+import AsyncContent from '../../components/common/AsyncContent.js';
+import ProviderIntro from '../../components/provider/ProviderIntro.js';
+import { useCurrentUser } from '../../context/CurrentUserContext.js';
+import { useServices } from '../../context/ServicesContext.js';
+import { useSubscription } from '../../hooks/useSubscription.js';
+import { useWrite } from '../../hooks/useWrite.js';
+import { getDeviceTimeZone } from '../../utils/dateFormat.js';
+
+/** Renders `children(profile)` for the user's own provider profile, after offering to create it. */
+function OwnProfileLoader({ children }) {
+  const { backend } = useServices();
+  const user = useCurrentUser();
+  const profileResult = useSubscription(
+    subscribeToProviderProfile,
+    user.isProvider ? { providerId: user.id } : null,
+  );
+  const creation = useWrite(() => createProviderProfile(backend, { timeZone: getDeviceTimeZone() }));
+
+  if (!user.isProvider) return <ProviderIntro isPending={creation.isPending} onStart={creation.run} />;
+  return <AsyncContent result={profileResult}>{children}</AsyncContent>;
+}
+
+export default OwnProfileLoader;

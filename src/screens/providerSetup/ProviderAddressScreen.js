@@ -1,5 +1,0 @@
-function ProviderAddressScreen() {
-  return null;
-}
-
-export default ProviderAddressScreen;
