@@ -88,12 +88,21 @@ service cloud.firestore {
       }
 
       match /chatReadStates/{bookingId} {
+        // Only the server adds to unreadMessageIds.
+        function isValidReadState(state, previousMessageIds) {
+          return hasExactFields(state, ['role', 'lastReadAt', 'unreadMessageIds'])
+            && state.role in ['owner', 'provider']
+            && getBooking(bookingId)[state.role + 'Id'] == userId
+            && state.lastReadAt is timestamp
+            && state.unreadMessageIds is list
+            && state.unreadMessageIds.size() <= previousMessageIds.size()
+            && state.unreadMessageIds.hasOnly(previousMessageIds);
+        }
+
         allow read: if isCaller(userId);
-        allow create, update: if canWriteAs(userId)
-          && isParty(getBooking(bookingId))
-          && hasExactFields(request.resource.data, ['readMessageCount'])
-          && request.resource.data.readMessageCount is int
-          && request.resource.data.readMessageCount >= 0;
+        allow create: if canWriteAs(userId) && isValidReadState(request.resource.data, []);
+        allow update: if canWriteAs(userId)
+          && isValidReadState(request.resource.data, resource.data.unreadMessageIds);
       }
     }
 

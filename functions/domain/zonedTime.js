@@ -6,7 +6,7 @@ import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 const formatters = new Map();
 
 // date-fns-tz formats through the device's own zone, which shifts times inside that zone's DST gap.
-function getZonedParts(date, timeZone) {
+export function getZonedParts(date, timeZone) {
   if (!formatters.has(timeZone)) {
     const digits = '2-digit';
     const fields = { year: 'numeric', month: digits, day: digits, hour: digits, minute: digits };
@@ -26,6 +26,9 @@ export const createZonedDate = (dateKey, timeOfDay, timeZone) =>
 
 /** Returns 0 for Sunday to 6 for Saturday. */
 export const getWeekday = (dateKey) => new Date(dateKey).getUTCDay();
+
+export const addDaysToDateKey = (dateKey, dayCount) =>
+  new Date(Date.parse(dateKey) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 
 export const countDaysBetween = (startDateKey, endDateKey) =>
   (Date.parse(endDateKey) - Date.parse(startDateKey)) / millisecondsInDay;

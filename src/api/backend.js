@@ -1,6 +1,6 @@
 import { initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
+import { initializeFirestore, memoryEagerGarbageCollector, memoryLocalCache } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
 /**
@@ -13,7 +13,10 @@ export function createBackend({ firebaseOptions, functionsUrl, persistence, appN
   const app = initializeApp(firebaseOptions, appName);
   return {
     auth: initializeAuth(app, { persistence }),
-    firestore: getFirestore(app),
+    // Eager collection drops a document with its last listener, so none outlives a sign-out.
+    firestore: initializeFirestore(app, {
+      localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
+    }),
     functions: getFunctions(app, functionsUrl),
     functionsUrl,
   };

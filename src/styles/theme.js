@@ -33,10 +33,22 @@ export const tones = {
   error: { foreground: colors.error, background: colors.errorContainer },
 };
 
+export const mapColors = {
+  land: '#EDF0E4',
+  minorGrid: '#E3E7D8',
+  majorGrid: '#D5DBC7',
+  route: '#2F6F86',
+  stale: '#78716C',
+  pee: '#B7791F',
+  poo: '#7B5236',
+  water: '#2B7FC0',
+};
+
 export const brandGradient = [colors.primary, colors.secondary, colors.gradientEnd];
 export const spacing = { tiny: 4, small: 8, compact: 12, medium: 16, large: 24 };
 export const radii = { button: 8, card: 12, pill: 16 };
 export const shadow = { boxShadow: '0 2px 4px rgba(0, 0, 0, 0.1)' };
+export const floatingShadow = { boxShadow: '0 2px 12px rgba(40, 42, 28, 0.18)' };
 export const sizes = { touchTarget: 44, input: 48, contentWidth: 800, sidebar: 250, wideBreakpoint: 900 };
 
 /** Centers content and limits its width on wide windows. */
@@ -49,6 +61,7 @@ export const typography = {
   subheading: { fontSize: 18, lineHeight: 24, fontWeight: '600' },
   heading: { fontSize: 20, lineHeight: 26, fontWeight: '600' },
   title: { fontSize: 24, lineHeight: 30, fontWeight: '600' },
+  figure: { fontSize: 28, lineHeight: 34, fontWeight: '600', fontVariant: ['tabular-nums'] },
 };
 
 export const paperTheme = {

@@ -6,7 +6,9 @@ const FORMAT_OPTIONS = {
   time: { timeStyle: 'short' },
   day: { weekday: 'short', month: 'short', day: 'numeric' },
   date: { year: 'numeric', month: 'short', day: 'numeric' },
+  month: { year: 'numeric', month: 'long' },
   weekday: { weekday: 'long' },
+  shortWeekday: { weekday: 'short' },
 };
 const SUNDAY_DAY_OF_JANUARY_1970 = 4;
 const formatters = new Map();
@@ -41,9 +43,16 @@ export const formatDateKey = (dateKey) => formatDay(new Date(dateKey), 'UTC');
 export const formatTimeOfDay = (timeOfDay) =>
   formatTime(new Date(Date.UTC(1970, 0, 1, ...timeOfDay.split(':').map(Number))), 'UTC');
 
+/** "January 2027" */
+export const formatMonth = (dateKey) => formatInZone('month', new Date(dateKey), 'UTC');
+
 /** `weekday` is 0 for Sunday. */
-export const formatWeekday = (weekday) =>
-  formatInZone('weekday', new Date(Date.UTC(1970, 0, SUNDAY_DAY_OF_JANUARY_1970 + weekday)), 'UTC');
+const createWeekdayDate = (weekday) => new Date(Date.UTC(1970, 0, SUNDAY_DAY_OF_JANUARY_1970 + weekday));
+
+export const formatWeekday = (weekday) => formatInZone('weekday', createWeekdayDate(weekday), 'UTC');
+
+export const formatShortWeekday = (weekday) =>
+  formatInZone('shortWeekday', createWeekdayDate(weekday), 'UTC');
 
 /** "Los Angeles time" */
 export const formatTimeZone = (timeZone) => `${timeZone.split('/').pop().replaceAll('_', ' ')} time`;

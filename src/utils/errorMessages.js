@@ -1,4 +1,5 @@
 import { LIMITS } from '../../functions/domain/limits.js';
+import { formatMoney } from '../../functions/domain/money.js';
 import { REVIEW_WINDOW_DAYS, WALK_EARLY_START_MINUTES } from '../../functions/domain/timeWindows.js';
 
 /** The wording of each refusal. Repeating the same request would not help, so these offer no retry. */
@@ -50,7 +51,8 @@ const REFUSAL_MESSAGES = {
   'already-reviewed': 'You’ve already reviewed this booking.',
   'review-window-closed': `Reviews can be written for ${REVIEW_WINDOW_DAYS} days after a booking is completed.`,
   'booking-in-progress': 'You can’t delete your account while a booking is in progress.',
-  'unpaid-earnings': 'You have earnings that haven’t been paid out yet.',
+  'unpaid-earnings': ({ amountMinor, currency }) =>
+    `You have ${formatMoney(amountMinor, currency)} in earnings that haven’t been paid out yet.`,
 };
 
 // The Functions SDK reports a failed fetch as `functions/internal`.

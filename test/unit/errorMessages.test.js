@@ -4,7 +4,7 @@ import { getErrorMessage, isRetryableError } from '../../src/utils/errorMessages
 test('the app words every error code of the server', () => {
   const fallbackMessage = getErrorMessage({ code: 'unknown' });
   const unwordedCodes = Object.keys(ERROR_STATUSES).filter(
-    (code) => getErrorMessage({ code, details: {} }) === fallbackMessage,
+    (code) => getErrorMessage({ code, details: { currency: 'USD' } }) === fallbackMessage,
   );
   expect(unwordedCodes).toEqual([]);
 });
