@@ -43,7 +43,7 @@ function ChoiceTile({
         <View style={isCompact && styles.cornerIcon}>
           <Icon
             name={stateIcon}
-            size={isCompact ? 16 : 24}
+            size={isCompact ? 14 : 24}
             color={isSelected ? colors.primary : colors.outline}
           />
         </View>
@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.successContainer },
   text: { flex: 1 },
-  cornerIcon: { position: 'absolute', top: 2, right: 2 },
+  cornerIcon: { position: 'absolute', top: 1, right: 1 },
 });
 
 export default ChoiceTile;

@@ -36,10 +36,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.compact,
     borderWidth: 1,
     borderColor: colors.outline,
+    outlineColor: colors.primary,
     borderRadius: radii.button,
     backgroundColor: colors.surface,
   },
-  invalid: { borderColor: colors.error },
+  invalid: { borderColor: colors.error, outlineColor: colors.error },
 });
 
 export default Field;

@@ -12,13 +12,14 @@ function Notice({ tone = 'info', title, message, style, children }) {
     >
       {title ? <AppText isBold>{title}</AppText> : null}
       {message ? <AppText variant="detail">{message}</AppText> : null}
-      {children}
+      {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { gap: spacing.tiny, padding: spacing.compact, borderLeftWidth: 4, borderRadius: radii.button },
+  actions: { gap: spacing.small, marginTop: spacing.tiny },
 });
 
 export default Notice;

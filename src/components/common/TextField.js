@@ -19,7 +19,7 @@ function TextField({ label, hint, error, value, onChange, style, ...inputProps }
 }
 
 const styles = StyleSheet.create({
-  text: { fontSize: typography.body.fontSize, color: colors.textPrimary, outlineColor: colors.primary },
+  text: { fontSize: typography.body.fontSize, color: colors.textPrimary },
   multiline: { minHeight: 96, paddingVertical: spacing.compact, textAlignVertical: 'top' },
 });
 
