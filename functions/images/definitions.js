@@ -1,1 +1,3 @@
-export {};
+export { deleteUnusedImages } from './deleteUnusedImages.js';
+export { serveImage } from './serveImage.js';
+export { uploadImage } from './uploadImage.js';

@@ -1,0 +1,47 @@
+import { addDays } from 'date-fns/addDays';
+import { createImageUrl } from '../domain/images.js';
+import { defineSchedule } from '../middleware/definitions.js';
+import { getDocument } from '../middleware/documents.js';
+import { processEachDocument } from '../middleware/processEachDocument.js';
+
+const USAGE_CHECK_INTERVAL_DAYS = 7;
+
+async function isPhotoInUse({ db }, transaction, { id, ownerId }) {
+  const photoUrl = createImageUrl('public', id);
+  const [pets, profile] = await Promise.all([
+    transaction.get(
+      db.collection('pets').where('ownerId', '==', ownerId).where('photoUrl', '==', photoUrl).limit(1),
+    ),
+    getDocument(db.doc(`providerProfiles/${ownerId}`), transaction),
+  ]);
+  return !pets.empty || profile?.photoUrl === photoUrl;
+}
+
+function deleteImageIfUnused(context, reference) {
+  return context.db.runTransaction(async (transaction) => {
+    const now = context.getNow();
+    const image = await getDocument(reference, transaction);
+    // A submission may have claimed the image since the query ran.
+    if (!image?.retainUntil || image.retainUntil > now) return;
+    if (image.purpose === 'public' && (await isPhotoInUse(context, transaction, image))) {
+      transaction.update(reference, { retainUntil: addDays(now, USAGE_CHECK_INTERVAL_DAYS) });
+    } else {
+      context.imageStore.deleteImage(image.id, transaction);
+    }
+  });
+}
+
+/** Deletes abandoned uploads, and public photos that none of the uploader's pets or profile shows. */
+export const deleteUnusedImages = defineSchedule({
+  schedule: 'every 15 minutes',
+  options: { timeoutSeconds: 540 },
+  handler: (context) =>
+    processEachDocument(context, {
+      taskName: 'deleteUnusedImages',
+      query: context.db
+        .collection('images')
+        .where('retainUntil', '<=', context.getNow())
+        .orderBy('retainUntil', 'asc'),
+      processDocument: ({ ref }) => deleteImageIfUnused(context, ref),
+    }),
+});

@@ -1,0 +1,140 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../styles/theme.js';
+import { getErrorMessage } from '../../utils/errorMessages.js';
+import { hideToast } from '../../utils/toasts.js';
+import AppText from '../common/AppText.js';
+import Button from '../common/Button.js';
+import ButtonRow from '../common/ButtonRow.js';
+import Field from '../common/Field.js';
+import IconButton from '../common/IconButton.js';
+import Notice from '../common/Notice.js';
+import Spinner from '../common/Spinner.js';
+import CameraPermissionNotice from './CameraPermissionNotice.js';
+import QualityNotice from './QualityNotice.js';
+
+const COMPACT_SIDE = 104;
+
+/**
+ * A dashed box around `placeholder` that becomes the thumbnail at `uri`, with its buttons and notices.
+ * `upload` comes from `usePhotoUpload`. `photo` is null or `{ imageUrl, qualityFlags }`, whose `imageUrl` is
+ * null until the upload succeeds. A compact box is a square beside its buttons.
+ */
+function UploadBox({
+  label,
+  hint,
+  error,
+  upload,
+  photo,
+  uri,
+  placeholder,
+  isCompact,
+  isCameraOnly,
+  onRemove,
+}) {
+  const { isBusy, pickError } = upload;
+  const isCameraDenied = pickError?.code === 'camera-denied';
+  const Actions = isCompact ? View : ButtonRow;
+
+  function handleRemove() {
+    // The toast of a failed upload would offer to send the removed photo again.
+    hideToast();
+    onRemove();
+  }
+
+  return (
+    <View style={styles.container}>
+      {isCameraDenied && <CameraPermissionNotice onOpenSettings={upload.openSettings} />}
+      {photo && !isBusy && <QualityNotice qualityFlags={photo.qualityFlags} />}
+      {photo && uri && !photo.imageUrl && !isBusy && (
+        <Notice tone="warning" title="This photo hasn’t uploaded yet">
+          <Button label="Upload again" variant="outlined" onPress={() => upload.uploadPhoto(uri)} />
+        </Notice>
+      )}
+      <Field
+        label={label}
+        hint={hint}
+        error={pickError && !isCameraDenied ? getErrorMessage(pickError) : error}
+      >
+        <View style={[styles.container, isCompact && styles.row]}>
+          <View style={[styles.box, isCompact && styles.compactBox, photo && styles.filledBox]}>
+            {(isCompact || !uri) && placeholder}
+            {uri && (
+              <Image
+                source={{ uri }}
+                accessibilityLabel={label}
+                cachePolicy="none"
+                contentFit={isCompact ? 'cover' : 'contain'}
+                style={StyleSheet.absoluteFill}
+              />
+            )}
+            {isBusy && (
+              <View style={[StyleSheet.absoluteFill, styles.progress]}>
+                <Spinner />
+                <AppText variant="detail">{upload.isUploading ? 'Uploading…' : 'Preparing…'}</AppText>
+              </View>
+            )}
+            {photo && onRemove && !isBusy && (
+              <IconButton icon="close" label="Remove photo" style={styles.remove} onPress={handleRemove} />
+            )}
+          </View>
+          <Actions style={styles.compactActions}>
+            <Button
+              label={photo ? 'Retake' : 'Take photo'}
+              icon="camera"
+              variant={photo || isCompact ? 'outlined' : 'filled'}
+              isDisabled={isBusy}
+              onPress={() => upload.pickPhoto('camera')}
+            />
+            {!isCameraOnly && (
+              <Button
+                label="Choose photo"
+                icon="image-outline"
+                variant="outlined"
+                isDisabled={isBusy}
+                onPress={() => upload.pickPhoto('library')}
+              />
+            )}
+          </Actions>
+        </View>
+      </Field>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.small },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  box: {
+    height: 200,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  compactBox: { width: COMPACT_SIDE, height: COMPACT_SIDE },
+  filledBox: { borderWidth: 0, backgroundColor: colors.neutralContainer },
+  compactActions: { flex: 1, maxWidth: 260, gap: spacing.small },
+  progress: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.small,
+    opacity: 0.92,
+    backgroundColor: colors.surface,
+  },
+  remove: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    borderRadius: 0,
+    borderBottomLeftRadius: radii.card,
+    opacity: 0.85,
+    backgroundColor: colors.surface,
+  },
+});
+
+export default UploadBox;
