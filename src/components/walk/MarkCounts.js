@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { MARK_TYPES } from '../../../functions/domain/route/walkEvents.js';
+import { colors, radii, spacing } from '../../styles/theme.js';
+import { MARK_LABELS } from '../../utils/walkLabels.js';
+import AppText from '../common/AppText.js';
+import Icon from '../common/Icon.js';
+
+/** How many pee, poo and water marks `events` holds. */
+function MarkCounts({ events }) {
+  return (
+    <View style={styles.row}>
+      {MARK_TYPES.map((type) => {
+        const { name, icon, color } = MARK_LABELS[type];
+        const count = events.filter((event) => event.type === type).length;
+        return (
+          <View key={type} accessible role="group" aria-label={`${name}: ${count}`} style={styles.count}>
+            <Icon name={icon} size={18} color={count > 0 ? color : colors.outline} />
+            <AppText variant="detail" color="textSecondary">
+              {name}
+            </AppText>
+            <AppText variant="detail" isBold>
+              {count}
+            </AppText>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+  count: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.tiny,
+    paddingHorizontal: spacing.small,
+    paddingVertical: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.background,
+  },
+});
+
+export default MarkCounts;

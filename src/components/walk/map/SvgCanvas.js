@@ -1,0 +1,89 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { useTween } from '../../../hooks/useTween.js';
+import { getRoundDistance } from '../../../utils/distanceFormat.js';
+import {
+  getMetersPerPixel,
+  getScreenPoint,
+  panCamera,
+  unprojectPosition,
+  zoomCamera,
+} from '../../../utils/mapCamera.js';
+import MapGestures from './MapGestures.js';
+import MapGrid from './MapGrid.js';
+import { MARKER_BOX } from './MapMarker.js';
+import { ACCURACY_OPACITY, MOVE_DURATION_MS } from './mapStyle.js';
+import ScaleBar from './ScaleBar.js';
+import SvgRouteLines from './SvgRouteLines.js';
+
+const MAX_SCALE_BAR_WIDTH = 150;
+
+/** Draws a RouteMapFrame's scene on a grid whose cells are as long as the scale bar. */
+function SvgCanvas({
+  scene,
+  camera: targetCamera,
+  viewport,
+  positionColor,
+  isManual,
+  renderMarker,
+  onCameraMove,
+}) {
+  const { value: camera } = useTween(targetCamera, isManual ? 0 : MOVE_DURATION_MS);
+  const metersPerPixel = getMetersPerPixel(unprojectPosition(camera).lat, camera.zoom);
+  const scaleDistance = getRoundDistance(MAX_SCALE_BAR_WIDTH * metersPerPixel);
+  const scaleWidth = scaleDistance.distanceM / metersPerPixel;
+  const positionPoint = scene.position && getScreenPoint(scene.position, camera, viewport);
+
+  function getMarkerStyle(marker) {
+    const { x, y } = getScreenPoint(marker, camera, viewport);
+    return [styles.marker, { transform: [{ translateX: x }, { translateY: y }] }];
+  }
+
+  return (
+    <View accessible role="img" aria-label="Map of the route" style={StyleSheet.absoluteFill}>
+      <Svg width={viewport.width} height={viewport.height}>
+        <MapGrid
+          viewport={viewport}
+          origin={getScreenPoint(scene.origin, camera, viewport)}
+          cellSize={scaleWidth}
+        />
+        {positionPoint && (
+          <Circle
+            testID="accuracy-circle"
+            cx={positionPoint.x}
+            cy={positionPoint.y}
+            r={scene.position.accuracyM / metersPerPixel}
+            fill={positionColor}
+            fillOpacity={ACCURACY_OPACITY.fill}
+            stroke={positionColor}
+            strokeOpacity={ACCURACY_OPACITY.stroke}
+          />
+        )}
+        <SvgRouteLines scene={scene} camera={camera} viewport={viewport} />
+      </Svg>
+      {scene.markers.map((marker) => (
+        <View key={marker.id} style={getMarkerStyle(marker)}>
+          {renderMarker(marker)}
+        </View>
+      ))}
+      <ScaleBar label={scaleDistance.label} width={Math.round(scaleWidth)} insets={viewport.insets} />
+      <MapGestures
+        onPan={(offset) => onCameraMove((previous = camera) => panCamera(previous, offset))}
+        onZoom={(zoom) => onCameraMove((previous = camera) => zoomCamera(previous, zoom, viewport))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: {
+    ...MARKER_BOX,
+    position: 'absolute',
+    left: -MARKER_BOX.width / 2,
+    top: -MARKER_BOX.height / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
+
+export default SvgCanvas;

@@ -1,0 +1,66 @@
+import { useMemo } from 'react';
+import { wrapLongitude } from '../../../../functions/domain/geo.js';
+import { locateOnRoute } from '../../../../functions/domain/route/locateOnRoute.js';
+import { createChunk } from '../../../../functions/domain/route/routeChunk.js';
+import { listMarks } from '../../../../functions/domain/route/walkEvents.js';
+import { useTween } from '../../../hooks/useTween.js';
+import { MOVE_DURATION_MS } from './mapStyle.js';
+
+/** Whether two sets of `{ chunk }` props draw the same line. A route only grows, so the ends decide. */
+export const isSameChunk = ({ chunk: left }, { chunk: right }) =>
+  left.vertices[0] === right.vertices[0] && left.vertices.at(-1) === right.vertices.at(-1);
+
+// Only the `head` chunk, from the last vertex passed to the position, changes on every frame.
+function clipRoute(route, timeMs) {
+  const location = locateOnRoute(route, timeMs);
+  if (!location) return { chunks: [], position: null };
+  const { chunkIndex, vertexIndex, position } = location;
+  const vertices = route.chunks[chunkIndex].vertices.slice(0, vertexIndex + 1);
+  const lastVertex = vertices.at(-1);
+  const head = createChunk(
+    'head',
+    position.timeMs > lastVertex.timeMs ? [lastVertex, position] : [lastVertex],
+  );
+  return {
+    chunks: [...route.chunks.slice(0, chunkIndex), createChunk(chunkIndex, vertices), head],
+    position,
+  };
+}
+
+function listMarkMarkers({ firstVertex }, events) {
+  return listMarks(events)
+    .filter(({ lat }) => lat !== null)
+    .map(({ type, lat, lng, recordedAt }, index) => ({
+      id: `mark-${index}`,
+      type,
+      lat,
+      lng: firstVertex.lng + wrapLongitude(lng - firstVertex.lng),
+      timeMs: recordedAt.getTime(),
+    }));
+}
+
+/**
+ * Returns what a renderer draws in this frame. A live position travels along the route to the latest point,
+ * so it also follows the corners of a stretch that arrives at once.
+ */
+export function useRouteScene({ route, events, isEnded, replayTimeMs }) {
+  const liveTarget = route.lastVertex && !isEnded ? { timeMs: route.lastVertex.timeMs } : null;
+  const { value: liveTime, progress } = useTween(liveTarget, MOVE_DURATION_MS);
+  const timeMs = liveTime?.timeMs ?? replayTimeMs ?? Infinity;
+  const { chunks, position } = useMemo(() => clipRoute(route, timeMs), [route, timeMs]);
+  if (!position) return null;
+
+  const isAtEnd = timeMs === Infinity;
+  return {
+    origin: route.firstVertex,
+    chunks,
+    backdropChunks: isEnded ? route.chunks : [],
+    position: isAtEnd ? null : position,
+    moveProgress: progress,
+    markers: [
+      { ...route.firstVertex, id: 'start', type: 'start' },
+      ...listMarkMarkers(route, events).filter((marker) => marker.timeMs <= (replayTimeMs ?? Infinity)),
+      { ...position, id: 'latest', type: isAtEnd ? 'end' : 'position' },
+    ],
+  };
+}

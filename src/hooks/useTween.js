@@ -1,0 +1,40 @@
+import { useEffect, useState } from 'react';
+import { Animated, Easing } from 'react-native';
+import { shallow } from 'zustand/shallow';
+
+const EASING = Easing.inOut(Easing.quad);
+
+const interpolateFields = (from, to, progress) =>
+  Object.fromEntries(Object.keys(to).map((key) => [key, from[key] + (to[key] - from[key]) * progress]));
+
+/**
+ * Eases an object of numbers from its current value to `target`. Returns `{ value, progress }`.
+ * A change from or to null, or with a `durationMs` of 0, applies at once.
+ */
+export function useTween(target, durationMs) {
+  const [tween, setTween] = useState({ from: null, to: target, progress: 1 });
+  const { from, to, progress } = tween;
+
+  useEffect(() => {
+    if (!from) return undefined;
+    const driver = new Animated.Value(0);
+    driver.addListener(({ value }) =>
+      setTween((current) => (current.to === to ? { ...current, progress: value } : current)),
+    );
+    const animation = Animated.timing(driver, {
+      toValue: 1,
+      duration: durationMs,
+      easing: EASING,
+      useNativeDriver: false,
+    });
+    animation.start();
+    return animation.stop;
+  }, [from, to, durationMs]);
+
+  const value = progress < 1 ? interpolateFields(from, to, progress) : to;
+  if (shallow(target, to) && (durationMs > 0 || !from)) return { value, progress };
+
+  const isAnimated = value !== null && target !== null && durationMs > 0;
+  setTween({ from: isAnimated ? value : null, to: target, progress: isAnimated ? 0 : 1 });
+  return isAnimated ? { value, progress: 0 } : { value: target, progress: 1 };
+}
