@@ -45,8 +45,13 @@ service cloud.firestore {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
 
+    // The schemas count code points, while size() counts UTF-16 units.
+    function countCodePoints(text) {
+      return text.replace('.', '_').size();
+    }
+
     function isText(value, maxLength) {
-      return value is string && value.trim().size() > 0 && value.size() <= maxLength;
+      return value is string && value.trim().size() > 0 && countCodePoints(value) <= maxLength;
     }
 
     function isOptionalText(value, maxLength) {
@@ -154,7 +159,7 @@ service cloud.firestore {
       }
 
       function isValidDescription(profile) {
-        return profile.bio is string && profile.bio.size() <= 2000
+        return profile.bio is string && countCodePoints(profile.bio) <= 2000
           && isText(profile.city, 80)
           && isText(profile.cityKey, 320);
       }
@@ -185,7 +190,7 @@ service cloud.firestore {
     }
 
     match /verificationReviews/{submissionId} {
-      allow read: if isVerifier();
+      allow get: if isVerifier() && !isCaller(resource.data.providerId);
     }
 
     match /bookings/{bookingId} {

@@ -10,6 +10,7 @@ import { createEmulatorBackend } from './app/emulatorBackend.js';
 import { fakeGoogleSignIn } from './app/fakeGoogleSignIn.js';
 import { fakeCardEntry } from './app/payments/fakeCardEntry.js';
 import { browserPhotoPicker } from './app/photos/browserPhotoPicker.js';
+import { tabDraftPhotoStore } from './app/photos/tabDraftPhotoStore.js';
 import { tabStorage } from './app/tabStorage.js';
 import { createSimulatedTracking } from './app/tracking/simulatedTracking.js';
 import { CURRENCY } from './environment.js';
@@ -25,6 +26,7 @@ const services = {
   googleSignIn: fakeGoogleSignIn,
   cardEntry: fakeCardEntry,
   photoPicker: browserPhotoPicker,
+  draftPhotoStore: tabDraftPhotoStore,
   push: createInboxPushService({
     ...deviceServices,
     localNotifications: trackingServices.localNotifications,

@@ -40,6 +40,7 @@ export const ERROR_STATUSES = {
   'image-missing': 'failed-precondition',
   'submission-pending': 'failed-precondition',
   'already-decided': 'failed-precondition',
+  'approval-not-current': 'failed-precondition',
   'self-review': 'permission-denied',
 
   'already-reviewed': 'already-exists',

@@ -46,6 +46,9 @@ const REFUSAL_MESSAGES = {
   'image-missing': 'One of your photos has expired. Please take it again.',
   'submission-pending': 'Your ID is already being reviewed.',
   'already-decided': 'Another verifier has already decided this submission.',
+  'approval-not-current':
+    'This is no longer the provider’s current approval. Find their latest one in Decided.',
+  'camera-unavailable': 'We couldn’t open the camera. Close other apps that use it, then try again.',
   'self-review': 'You can’t review your own submission.',
 
   'already-reviewed': 'You’ve already reviewed this booking.',

@@ -11,6 +11,7 @@ import { useServices } from '../../context/ServicesContext.js';
 import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { SPECIES_LABELS } from '../../utils/labels.js';
+import PublicPhotoField from '../photos/PublicPhotoField.js';
 import DeletePetAction from './DeletePetAction.js';
 
 const SPECIES_OPTIONS = Object.entries(SPECIES_LABELS).map(([value, { name, icon }]) => ({
@@ -66,7 +67,13 @@ function PetForm({ pet }) {
         hint="Temperament, medication, your vet. Shared with the people you book."
         multiline
       />
-      {/*PHOTO*/}
+      <FormField
+        form={form}
+        name="photoUrl"
+        label="Photo (optional)"
+        component={PublicPhotoField}
+        onBusyChange={setIsUploading}
+      />
       {pet && <DeletePetAction pet={pet} onDeleted={() => form.discardDraft().then(closeScreen)} />}
     </ScrollScreen>
   );

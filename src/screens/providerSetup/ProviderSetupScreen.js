@@ -7,6 +7,7 @@ import Pill from '../../components/common/Pill.js';
 import ScrollScreen from '../../components/common/ScrollScreen.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { SERVICE_LABELS } from '../../utils/labels.js';
+import IdentityStatusSection from '../verification/IdentityStatusSection.js';
 import OwnProfileLoader from './OwnProfileLoader.js';
 
 const TO_DO_PILL = <Pill tone="pending" label="To do" style={{ alignSelf: 'center' }} />;
@@ -48,7 +49,7 @@ function ProviderSetupScreen({ navigation }) {
       {(profile) => (
         <ScrollScreen>
           <Notice {...describeListing(profile)} />
-          {/*IDENTITY*/}
+          <IdentityStatusSection profile={profile} />
           <Card title="Your listing">
             {listSections(profile, config.currency).map(({ routeName, summary, ...rowProps }) => (
               <ListRow

@@ -13,7 +13,7 @@ const CHAT_WINDOW = {
   completed25h: false,
 };
 
-const createText = (length) => '犬'.repeat(length);
+const createText = (length) => '🐕'.repeat(length);
 
 /** `maxLengths` adds an allowed case at each field's limit and a denied one past it. */
 function createWriteCases({ base = {}, allowed = [], denied = [], maxLengths = {}, ...request }) {
@@ -201,6 +201,7 @@ export const CONDITION_CASES = [
     path: 'walkSessions/accepted',
     isAllowed: actor === 'owner',
   })),
+  { actor: 'verifier', operation: 'get', path: 'verificationReviews/own', isAllowed: false },
   ...createRecordCases('points', POINT, { accuracyM: 51 }),
   ...createRecordCases('walkEvents', WALK_EVENT, { type: 'nap' }),
 ];

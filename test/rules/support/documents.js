@@ -62,7 +62,13 @@ const RECORD = {
 export const POINT = { ...RECORD, accuracyM: 5 };
 export const WALK_EVENT = { ...RECORD, type: 'pee' };
 
-export const SERVER_ONLY_COLLECTIONS = ['payments', 'images', 'users/owner/quotas'];
+export const SERVER_ONLY_COLLECTIONS = [
+  'payments',
+  'images',
+  'imageContents',
+  'verificationAuditLog',
+  'users/owner/quotas',
+];
 
 export const STORED_DOCUMENTS = {
   'users/stranger': USER,
@@ -77,6 +83,7 @@ export const STORED_DOCUMENTS = {
   'providerProfiles/applicant': { ...PROFILE, verification: 'pending' },
   'verificationSubmissions/stored': { providerId: 'provider', status: 'pending' },
   'verificationReviews/stored': { providerId: 'provider' },
+  'verificationReviews/own': { providerId: 'verifier' },
   'bookings/active': { ...PARTIES, status: 'in_progress' },
   'bookings/requested': { ...PARTIES, status: 'requested' },
   'bookings/accepted': { ...PARTIES, status: 'accepted' },
