@@ -39,17 +39,17 @@ export function getScreenPoint(position, camera, viewport) {
   return { x: center.x + (x - camera.x) * worldSize, y: center.y + (y - camera.y) * worldSize };
 }
 
-export function fitCamera(bounds, { width, height, insets }) {
+export function fitCamera(bounds, { width, height, insets }, margins = FIT_MARGINS) {
   const topLeft = projectPosition({ lat: bounds.north, lng: bounds.west });
   const bottomRight = projectPosition({ lat: bounds.south, lng: bounds.east });
-  const freeWidth = width - insets.left - insets.right - 2 * FIT_MARGINS.horizontal;
-  const freeHeight = height - insets.top - insets.bottom - FIT_MARGINS.top - FIT_MARGINS.bottom;
+  const freeWidth = width - insets.left - insets.right - 2 * margins.horizontal;
+  const freeHeight = height - insets.top - insets.bottom - margins.top - margins.bottom;
   const worldSize = Math.min(
     Math.max(freeWidth, width / 4, 1) / (bottomRight.x - topLeft.x),
     Math.max(freeHeight, height / 4, 1) / (bottomRight.y - topLeft.y),
   );
   const zoom = clampValue(Math.log2(worldSize / TILE_SIZE), ZOOM_RANGE.min, MAX_FIT_ZOOM);
-  const marginOffset = (FIT_MARGINS.top - FIT_MARGINS.bottom) / 2 / getWorldSize(zoom);
+  const marginOffset = (margins.top - margins.bottom) / 2 / getWorldSize(zoom);
   return { x: (topLeft.x + bottomRight.x) / 2, y: (topLeft.y + bottomRight.y) / 2 - marginOffset, zoom };
 }
 

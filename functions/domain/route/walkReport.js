@@ -42,3 +42,7 @@ export function createWalkReport({ route, events, startedAt, endedAt }) {
     timeline: [{ type: 'start', timeMs: walk.startMs }, ...entries, { type: 'end', timeMs: walk.endMs }],
   };
 }
+
+/** A walk is expected to last as long as it was booked for, from when it really started. */
+export const getExpectedEnd = (booking, session) =>
+  new Date(session.startedAt.getTime() + (booking.end - booking.start));

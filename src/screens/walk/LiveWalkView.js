@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { getExpectedEnd } from '../../../functions/domain/route/walkReport.js';
+import Button from '../../components/common/Button.js';
+import IconText from '../../components/common/IconText.js';
+import MarkCounts from '../../components/walk/MarkCounts.js';
+import TimeZoneNote from '../../components/walk/TimeZoneNote.js';
+import WalkFigures from '../../components/walk/WalkFigures.js';
+import WalkLayout from '../../components/walk/WalkLayout.js';
+import WalkStatusChip from '../../components/walk/WalkStatusChip.js';
+import { useLiveWalk } from '../../hooks/useLiveWalk.js';
+import { useStoredRoute } from '../../hooks/useStoredRoute.js';
+import { formatTime, formatTimer } from '../../utils/dateFormat.js';
+import { formatDistance } from '../../utils/distanceFormat.js';
+import { describeLiveWalkStatus, isPositionCurrent } from '../../utils/liveWalkStatus.js';
+import WalkPartyRow from './WalkPartyRow.js';
+
+function getEndFigure(booking, session, now) {
+  if (session.endedAt) return { label: 'Ended', value: formatTime(session.endedAt, booking.timeZone) };
+  const expectedEnd = getExpectedEnd(booking, session);
+  return {
+    label: now > expectedEnd ? 'Was due to end' : 'Expected end',
+    value: formatTime(expectedEnd, booking.timeZone),
+  };
+}
+
+function LiveWalkView({ booking }) {
+  const navigation = useNavigation();
+  const { session, status, now, elapsedMs, ...liveRoute } = useLiveWalk(booking);
+  const { route, events } = useStoredRoute(session) ?? liveRoute;
+  const isEnded = status.state === 'ended';
+  const params = { bookingId: booking.id };
+  const footers = {
+    ended: <Button label="View summary" onPress={() => navigation.replace('WalkSummary', params)} />,
+    cancelled: <Button label="View booking" onPress={() => navigation.popTo('BookingDetail', params)} />,
+  };
+
+  return (
+    <WalkLayout
+      mapProps={{ route, events, isEnded, pet: booking.pets[0], isStale: !isPositionCurrent(status) }}
+      status={<WalkStatusChip {...describeLiveWalkStatus(status, booking)} />}
+      footer={footers[status.state]}
+    >
+      <WalkPartyRow booking={booking} />
+      {session && (
+        <WalkFigures
+          figures={[
+            {
+              label: 'Distance',
+              value: formatDistance(session.endedAt ? session.distanceM : route.distanceM),
+            },
+            { label: 'Time', value: formatTimer(elapsedMs) },
+            getEndFigure(booking, session, now),
+          ]}
+        />
+      )}
+      {session && <MarkCounts events={events} />}
+      {status.state === 'not_started' && (
+        <IconText icon="map-marker-path">The route appears here, live, as soon as the walk starts.</IconText>
+      )}
+      <TimeZoneNote booking={booking} />
+    </WalkLayout>
+  );
+}
+
+export default LiveWalkView;
