@@ -1,32 +1,51 @@
-import { getDistanceM } from '../../functions/domain/geo.js';
+import { createOutlierGate } from './filter/outlierGate.js';
+import { createPointSelector } from './filter/pointSelector.js';
+import { createPositionSmoother } from './filter/positionSmoother.js';
+import { isUsableSample } from './filter/samples.js';
+
+export { MAX_ACCURACY_M } from './filter/samples.js';
 
 /**
  * @typedef {{ timestampMs: number, lat: number, lng: number, accuracyM: number }} FilteredPoint
  * @typedef {FilteredPoint & { speedMps: number | null }} LocationSample
  */
 
-export const MAX_ACCURACY_M = 50;
-
-/** @param {{ lastPoint?: FilteredPoint | null }} [options] */
+/**
+ * Turns raw samples into the points of a route, whose haversine sum is the distance walked. The stages are
+ * validation, outlier rejection, smoothing with stationary detection, and the "5 s or 10 m" rule. A sample that
+ * is not newer than the previous one is dropped, so the caller corrects clock changes.
+ * @param {{ lastPoint?: FilteredPoint | null }} [options] `lastPoint` continues a route after a restart.
+ */
 export function createLocationFilter({ lastPoint = null } = {}) {
-  let latest = null;
+  const outlierGate = createOutlierGate(lastPoint);
+  const pointSelector = createPointSelector(lastPoint);
+  let smoother = lastPoint && createPositionSmoother(lastPoint);
+  let latestSample = lastPoint;
 
-  function flushPoint() {
-    if (!latest || latest === lastPoint) return null;
-    lastPoint = latest;
-    return lastPoint;
+  function processSample(sample) {
+    const { lat, lng } = smoother?.smoothPosition(sample) ?? sample;
+    smoother ??= createPositionSmoother(sample);
+    return pointSelector.selectPoint({
+      timestampMs: sample.timestampMs,
+      lat,
+      lng,
+      accuracyM: sample.accuracyM,
+    });
   }
 
-  function addSample({ speedMps, ...sample }) {
-    const previous = latest ?? lastPoint;
-    if (!(sample.accuracyM <= MAX_ACCURACY_M) || sample.timestampMs <= previous?.timestampMs) return null;
-    latest = previous && speedMps === 0 ? { ...sample, lat: previous.lat, lng: previous.lng } : sample;
-    const isDue =
-      !lastPoint ||
-      latest.timestampMs - lastPoint.timestampMs >= 4500 ||
-      getDistanceM(lastPoint, latest) >= 10;
-    return isDue ? flushPoint() : null;
-  }
+  return {
+    /**
+     * @param {LocationSample} sample
+     * @returns {FilteredPoint | null} The first point is returned one sample late, once it is confirmed.
+     */
+    addSample(sample) {
+      if (!isUsableSample(sample) || sample.timestampMs <= latestSample?.timestampMs) return null;
+      latestSample = sample;
+      const admittedSample = outlierGate.admitSample(sample);
+      return admittedSample && processSample(admittedSample);
+    },
 
-  return { addSample, flushPoint };
+    /** @returns {FilteredPoint | null} The final point; in a walk with no confirmed sample, the latest one. */
+    flushPoint: () => (smoother ? pointSelector.flushPoint() : latestSample && processSample(latestSample)),
+  };
 }
