@@ -1,6 +1,6 @@
 // A schedule is `{ availability, timeZone }`, as stored on a provider profile.
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
-import { createZonedDate, getDateKey, getTimeOfDay, getWeekday } from './zonedTime.js';
+import { createZonedDate, getWeekday, getZonedParts } from './zonedTime.js';
 
 // Every UTC offset and daylight-saving change is aligned to 15 minutes, so no clock jumps inside a step.
 const STEP_MINUTES = 15;
@@ -17,11 +17,7 @@ export function convertToMinutes(timeOfDay) {
 function listSteps(timeZone, fromMs, toMs) {
   const steps = [];
   for (let epochMs = (Math.ceil(fromMs / STEP_MS) - 1) * STEP_MS; epochMs <= toMs; epochMs += STEP_MS) {
-    steps.push({
-      epochMs,
-      dateKey: getDateKey(epochMs, timeZone),
-      timeOfDay: getTimeOfDay(epochMs, timeZone),
-    });
+    steps.push({ epochMs, ...getZonedParts(epochMs, timeZone) });
   }
   return steps;
 }
@@ -31,6 +27,10 @@ export const listWeekdaySlots = (availability, weekday) =>
   availability
     .filter((slot) => slot.weekday === weekday)
     .sort((left, right) => convertToMinutes(left.start) - convertToMinutes(right.start));
+
+/** Returns whether the weekday of `dateKey` has a slot. */
+export const isAvailableOnWeekday = ({ availability }, dateKey) =>
+  availability.some(({ weekday }) => weekday === getWeekday(dateKey));
 
 /** Returns the instants within `steps` that slots cover. Slots that touch, also at midnight, are merged. */
 function listOpenIntervals(availability, steps) {
@@ -67,7 +67,7 @@ export function isAvailableThroughout({ availability, timeZone }, start, end) {
  * a time that they repeat means its first occurrence.
  */
 export function listAvailableTimes({ availability, timeZone }, { dateKey, after, durationMinutes = 0 }) {
-  if (listWeekdaySlots(availability, getWeekday(dateKey)).length === 0) return [];
+  if (!isAvailableOnWeekday({ availability }, dateKey)) return [];
   const durationMs = durationMinutes * millisecondsInMinute;
   const noonMs = createZonedDate(dateKey, '12:00', timeZone).getTime();
   const steps = listSteps(timeZone, noonMs - MAX_HALF_DAY_MS, noonMs + MAX_HALF_DAY_MS + durationMs);

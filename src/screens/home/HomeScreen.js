@@ -1,5 +1,9 @@
+import { useActiveRole } from '../../hooks/useActiveRole.js';
+import RoleHome from './RoleHome.js';
+
 function HomeScreen() {
-  return null;
+  const role = useActiveRole().activeRole === 'provider' ? 'provider' : 'owner';
+  return <RoleHome key={role} role={role} />;
 }
 
 export default HomeScreen;

@@ -1,0 +1,67 @@
+import { getPartyRole } from '../../../functions/domain/transitions.js';
+import PartyHeader from '../../components/booking/PartyHeader.js';
+import PaymentSummary from '../../components/booking/PaymentSummary.js';
+import PeriodLines from '../../components/booking/PeriodLines.js';
+import PetRow from '../../components/booking/PetRow.js';
+import TransitionButton from '../../components/booking/TransitionButton.js';
+import TransitionDialog from '../../components/booking/TransitionDialog.js';
+import AppText from '../../components/common/AppText.js';
+import Card from '../../components/common/Card.js';
+import Notice from '../../components/common/Notice.js';
+import ScrollScreen from '../../components/common/ScrollScreen.js';
+import VerifiedBadge from '../../components/provider/VerifiedBadge.js';
+import { useCurrentUser } from '../../context/CurrentUserContext.js';
+import { useBookingTransitions } from '../../hooks/useBookingTransitions.js';
+import { useNow } from '../../hooks/useNow.js';
+import { getOtherParty } from '../../utils/bookingLabels.js';
+import { getStatusNotice, needsPaymentUpdate } from '../../utils/bookingNotices.js';
+import ChatButton from '../chat/ChatButton.js';
+import BookingReviewSection from '../reviews/BookingReviewSection.js';
+import ContactSection from './ContactSection.js';
+import MainActions, { hasMainActions } from './MainActions.js';
+import PaymentFailureNotice from './PaymentFailureNotice.js';
+
+const CLOCK_INTERVAL_MS = 5000;
+
+function BookingDetail({ booking }) {
+  const role = getPartyRole(booking, useCurrentUser().id);
+  const now = useNow(CLOCK_INTERVAL_MS);
+  const transitions = useBookingTransitions(booking, role, now);
+  const statusNotice = getStatusNotice(booking, role, now);
+  const actionProps = { booking, role, transitions };
+
+  return (
+    <ScrollScreen footer={hasMainActions(actionProps) && <MainActions {...actionProps} />}>
+      {needsPaymentUpdate(booking) && <PaymentFailureNotice booking={booking} role={role} />}
+      {statusNotice && <Notice {...statusNotice} />}
+      <Card>
+        <PartyHeader {...getOtherParty(booking, role)} pets={booking.pets} status={booking.status} />
+        <PeriodLines period={booking} />
+        {role === 'owner' && <VerifiedBadge verifiedAt={booking.providerVerifiedAt} hasDisclaimer />}
+        <ChatButton booking={booking} />
+      </Card>
+      <BookingReviewSection booking={booking} />
+      <ContactSection booking={booking} role={role} now={now} />
+      {booking.note && (
+        <Card title={role === 'owner' ? 'Your note' : 'Note from the owner'}>
+          <AppText>{booking.note}</AppText>
+        </Card>
+      )}
+      {booking.pets.length > 0 && (
+        <Card title="Pets">
+          {booking.pets.map((pet) => (
+            <PetRow key={pet.id} pet={pet} />
+          ))}
+        </Card>
+      )}
+      <PaymentSummary booking={booking} role={role} />
+      {/* A provider turns a request down with Decline. */}
+      {!transitions.byAction.decline && <TransitionButton action="cancel" transitions={transitions} />}
+      {transitions.confirmation && (
+        <TransitionDialog booking={booking} role={role} {...transitions.confirmation} />
+      )}
+    </ScrollScreen>
+  );
+}
+
+export default BookingDetail;

@@ -1,0 +1,78 @@
+import ContactDetailsFields from '../../components/account/ContactDetailsFields.js';
+import PeriodFields from '../../components/booking/PeriodFields.js';
+import PeriodLines from '../../components/booking/PeriodLines.js';
+import PetChoiceField from '../../components/booking/PetChoiceField.js';
+import TotalBar from '../../components/booking/TotalBar.js';
+import Button from '../../components/common/Button.js';
+import DraftNotice from '../../components/common/DraftNotice.js';
+import FormErrorSummary from '../../components/common/FormErrorSummary.js';
+import FormField from '../../components/common/FormField.js';
+import Notice from '../../components/common/Notice.js';
+import ScrollScreen from '../../components/common/ScrollScreen.js';
+import Stepper from '../../components/common/Stepper.js';
+import { useServices } from '../../context/ServicesContext.js';
+import { useBookingDraft } from '../../hooks/useBookingDraft.js';
+import { getErrorMessage } from '../../utils/errorMessages.js';
+
+/** The first of the two booking steps. `criteria` prefill it unless it resumes a draft. */
+function BookingForm({ provider, pets, criteria, onContinue }) {
+  const { config } = useServices();
+  const { form, selection, quote, errorCode, now } = useBookingDraft({ provider, pets, criteria });
+  const hasDefaultPeriod = !form.formState.dirtyFields.selection && !form.isRestored;
+  const hasOtherDates = ['startDate', 'endDate'].some(
+    (name) => criteria[name] && criteria[name] !== selection[name],
+  );
+  if (!form.isReady) return null;
+
+  const handleContinue = form.handleSubmit(async () => {
+    await form.saveDraft();
+    onContinue();
+  });
+
+  const footer = (
+    <>
+      <FormErrorSummary form={form} />
+      <TotalBar quote={quote} currency={config.currency}>
+        <Button label="Continue" onPress={handleContinue} />
+      </TotalBar>
+    </>
+  );
+  return (
+    <ScrollScreen footer={footer}>
+      <Stepper stepCount={2} stepIndex={0} />
+      <DraftNotice form={form} />
+      {hasDefaultPeriod && hasOtherDates && (
+        <Notice
+          tone="warning"
+          message={`${provider.displayName} isn’t available when you asked, so we picked the next opening.`}
+        />
+      )}
+      <FormField form={form} name="selection" component={PeriodFields} provider={provider} now={now} />
+      {quote ? (
+        <Notice tone="success" title={`With ${provider.displayName}`}>
+          <PeriodLines period={quote} isCompact />
+        </Notice>
+      ) : (
+        <Notice tone="error" message={getErrorMessage({ code: errorCode })} />
+      )}
+      <FormField form={form} name="petIds" component={PetChoiceField} pets={pets} />
+      {selection.kind === 'walk' && (
+        <ContactDetailsFields
+          form={form}
+          name="pickupDetails"
+          addressLabel="Pickup address"
+          addressHint="Shared only after your request is accepted."
+        />
+      )}
+      <FormField
+        form={form}
+        name="note"
+        label="Note (optional)"
+        placeholder="Anything they should know this time"
+        multiline
+      />
+    </ScrollScreen>
+  );
+}
+
+export default BookingForm;

@@ -1,0 +1,42 @@
+import { Linking } from 'react-native';
+import { isChatOpen } from '../../../functions/domain/timeWindows.js';
+import { subscribeToContactDetails } from '../../api/bookings.js';
+import ContactLines from '../../components/booking/ContactLines.js';
+import AsyncContent from '../../components/common/AsyncContent.js';
+import Button from '../../components/common/Button.js';
+import Card from '../../components/common/Card.js';
+import IconText from '../../components/common/IconText.js';
+import { useSubscription } from '../../hooks/useSubscription.js';
+import { showToast } from '../../utils/toasts.js';
+
+const openDialer = (phone) =>
+  Linking.openURL(`tel:${encodeURI(phone.replace(/\s/g, ''))}`).catch(() =>
+    showToast('This device can’t make calls.', { type: 'error' }),
+  );
+
+/** Where the care starts: the owner's address for a walk, the provider's for a stay. */
+function ContactSection({ booking, role, now }) {
+  const isWalk = booking.kind === 'walk';
+  const isOwnAddress = isWalk === (role === 'owner');
+  const isReadable = isOwnAddress || isChatOpen(booking, now);
+  const params = { bookingId: booking.id, userId: isWalk ? booking.ownerId : booking.providerId };
+  const result = useSubscription(subscribeToContactDetails, isReadable ? params : null);
+  if (isReadable ? result.data === null : booking.status !== 'requested') return null;
+
+  return (
+    <Card title={isWalk ? 'Pickup address' : 'Drop-off address'}>
+      {isReadable ? (
+        <AsyncContent result={result}>{(details) => <ContactLines details={details} />}</AsyncContent>
+      ) : (
+        <IconText icon="lock-outline">
+          {role === 'owner' ? 'You’ll see it once they accept.' : 'You’ll see it once you accept.'}
+        </IconText>
+      )}
+      {!isOwnAddress && result.data?.phone && (
+        <Button label="Call" icon="phone" variant="outlined" onPress={() => openDialer(result.data.phone)} />
+      )}
+    </Card>
+  );
+}
+
+export default ContactSection;
