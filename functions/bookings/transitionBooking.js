@@ -1,6 +1,11 @@
 import { DomainError } from '../domain/errors.js';
-import { getPartyRole, listTransitions } from '../domain/transitions.js';
+import { FINAL_STATUSES, getPartyRole, isActionApplied, listTransitions } from '../domain/transitions.js';
 import { getDocument } from '../middleware/documents.js';
+import { getPayment, queueOperation, savePayment } from '../payments/paymentRecord.js';
+import { createPayout } from '../payments/payouts.js';
+import { reconcilePayment } from '../payments/reconcilePayment.js';
+import { notifyBookingStatus } from './bookingNotifications.js';
+import { getApprovedProfile } from './getApprovedProfile.js';
 
 const TIMESTAMP_FIELDS = { accepted: 'acceptedAt', in_progress: 'startedAt', completed: 'completedAt' };
 
@@ -25,35 +30,51 @@ function findTransition(booking, actor, action, now) {
   return transition;
 }
 
+async function applyTransition(context, transaction, request) {
+  const { bookingId, action, userId, reason, allowsRepeat, extendTransaction } = request;
+  const reference = context.db.doc(`bookings/${bookingId}`);
+  const now = context.getNow();
+  const booking = userId
+    ? await getPartyBooking(context, { bookingId, userId }, transaction)
+    : await getDocument(reference, transaction);
+  const actor = userId ? getPartyRole(booking, userId) : 'system';
+  if (allowsRepeat && isActionApplied(booking, actor, action)) return booking;
+
+  const transition = findTransition(booking, actor, action, now);
+  if (transition.needsApproval) await getApprovedProfile(context, booking.providerId, transaction);
+  const payment = transition.paymentOperation && (await getPayment(context, bookingId, transaction));
+  await extendTransaction?.(transaction, booking);
+
+  const changes = { status: transition.target, statusReason: reason ?? transition.reason ?? null };
+  if (transition.target in TIMESTAMP_FIELDS) changes[TIMESTAMP_FIELDS[transition.target]] = now;
+  if (transition.target === 'accepted') changes.chatUpdatedAt = now;
+  if (transition.target === 'cancelled') changes.cancelledBy = actor;
+  const changedBooking = { ...booking, ...changes };
+  transaction.update(reference, changes);
+  if (payment) savePayment(context, transaction, payment, queueOperation(transition.paymentOperation));
+  if (transition.target === 'completed') createPayout(context, transaction, changedBooking);
+  return changedBooking;
+}
+
 /**
- * Applies one row of the transition table and returns the updated booking.
+ * Applies one row of the transition table, then notifies the parties and settles the payment; neither of
+ * those can make it reject. Returns the booking as committed, before the settlement.
  * @param {object} request
+ * @param {string} request.bookingId
+ * @param {string} request.action
  * @param {string | null} request.userId The acting party, or null for the system.
  * @param {string} [request.reason] Overrides the row's `statusReason`.
+ * @param {boolean} [request.allowsRepeat] Succeeds if the booking already has the action's target status.
  * @param {(transaction: object, booking: object) => Promise<void>} [request.extendTransaction] Runs after
  *   the guards and before the booking is written. It may read, then write, or throw to refuse.
  */
-export async function transitionBooking(context, { bookingId, action, userId, reason, extendTransaction }) {
-  const { db } = context;
-  const reference = db.doc(`bookings/${bookingId}`);
-  return db.runTransaction(async (transaction) => {
-    const now = context.getNow();
-    const booking = userId
-      ? await getPartyBooking(context, { bookingId, userId }, transaction)
-      : await getDocument(reference, transaction);
-    const actor = userId ? getPartyRole(booking, userId) : 'system';
-    const transition = findTransition(booking, actor, action, now);
-    if (transition.needsApproval) {
-      const profile = await getDocument(db.doc(`providerProfiles/${booking.providerId}`), transaction);
-      if (profile?.verification !== 'approved') {
-        throw new DomainError('provider-not-verified', `action=${action} requires verification=approved`);
-      }
-    }
-    await extendTransaction?.(transaction, booking);
-    const changes = { status: transition.target, statusReason: reason ?? transition.reason ?? null };
-    if (transition.target in TIMESTAMP_FIELDS) changes[TIMESTAMP_FIELDS[transition.target]] = now;
-    if (transition.target === 'cancelled') changes.cancelledBy = actor;
-    transaction.update(reference, changes);
-    return { ...booking, ...changes };
-  });
+export async function transitionBooking(context, request) {
+  const booking = await context.db.runTransaction((transaction) =>
+    applyTransition(context, transaction, request),
+  );
+  await Promise.all([
+    notifyBookingStatus(context, booking),
+    FINAL_STATUSES.includes(booking.status) && reconcilePayment(context, booking.id),
+  ]);
+  return booking;
 }

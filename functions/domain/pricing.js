@@ -5,6 +5,7 @@ export const FEE_PERCENT = 15;
 export const WALK_BLOCK_MINUTES = 30;
 export const SERVICE_UNITS = { walk: 'per_walk_30min', boarding: 'per_night', daycare: 'per_day' };
 export const SERVICE_KINDS = Object.keys(SERVICE_UNITS);
+export const STAY_KINDS = ['boarding', 'daycare'];
 
 const UNIT_COUNTERS = {
   walk: ({ start, end }) => Math.ceil((end - start) / (WALK_BLOCK_MINUTES * millisecondsInMinute)),

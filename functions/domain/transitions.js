@@ -1,4 +1,4 @@
-import { SERVICE_KINDS } from './pricing.js';
+import { SERVICE_KINDS, STAY_KINDS } from './pricing.js';
 import { getEarliestStart, getExpiry } from './timeWindows.js';
 
 export const OPEN_STATUSES = ['requested', 'accepted'];
@@ -6,7 +6,6 @@ export const ACTIVE_STATUSES = [...OPEN_STATUSES, 'in_progress'];
 export const FINAL_STATUSES = ['completed', 'declined', 'cancelled'];
 
 const WALK = ['walk'];
-const STAYS = ['boarding', 'daycare'];
 const ANY_ACTOR = ['owner', 'provider', 'system'];
 
 // A guard receives (booking, now) and returns an error code, or null if the transition is allowed.
@@ -26,11 +25,11 @@ export const TRANSITIONS = [
   { source: 'requested',   action: 'cancel',    actors: ANY_ACTOR,    target: 'cancelled',   paymentOperation: 'release' },
   { source: 'requested',   action: 'expire',    actors: ['system'],   target: 'declined',    guard: checkExpired, paymentOperation: 'release', reason: 'request_expired' },
   { source: 'accepted',    action: 'startWalk', actors: ['provider'], target: 'in_progress', guard: checkStartWindow, needsApproval: true, kinds: WALK },
-  { source: 'accepted',    action: 'checkIn',   actors: ['provider'], target: 'in_progress', guard: checkStartWindow, needsApproval: true, kinds: STAYS },
+  { source: 'accepted',    action: 'checkIn',   actors: ['provider'], target: 'in_progress', guard: checkStartWindow, needsApproval: true, kinds: STAY_KINDS },
   { source: 'accepted',    action: 'cancel',    actors: ANY_ACTOR,    target: 'cancelled',   paymentOperation: 'release' },
   { source: 'accepted',    action: 'expire',    actors: ['system'],   target: 'cancelled',   guard: checkExpired, paymentOperation: 'release', reason: 'never_started' },
   { source: 'in_progress', action: 'endWalk',   actors: ['provider'], target: 'completed',   paymentOperation: 'capture', kinds: WALK },
-  { source: 'in_progress', action: 'checkOut',  actors: ['provider'], target: 'completed',   paymentOperation: 'capture', kinds: STAYS },
+  { source: 'in_progress', action: 'checkOut',  actors: ['provider'], target: 'completed',   paymentOperation: 'capture', kinds: STAY_KINDS },
 ];
 
 /** Returns 'owner' or 'provider', or null if `userId` is not a party of `booking`. */
@@ -39,10 +38,16 @@ export function getPartyRole(booking, userId) {
   return userId === booking.providerId ? 'provider' : null;
 }
 
+const listActorRows = ({ kind }, actor) =>
+  TRANSITIONS.filter(({ actors, kinds = SERVICE_KINDS }) => actors.includes(actor) && kinds.includes(kind));
+
 /** Returns the transitions open to `actor`, each with the `errorCode` of its guard at `now`, or null. */
 export function listTransitions(booking, actor, now) {
-  return TRANSITIONS.filter(
-    ({ source, actors, kinds = SERVICE_KINDS }) =>
-      source === booking.status && actors.includes(actor) && kinds.includes(booking.kind),
-  ).map((transition) => ({ ...transition, errorCode: transition.guard?.(booking, now) ?? null }));
+  return listActorRows(booking, actor)
+    .filter(({ source }) => source === booking.status)
+    .map((transition) => ({ ...transition, errorCode: transition.guard?.(booking, now) ?? null }));
 }
+
+/** Returns whether `booking` already has the status to which `action` by `actor` leads. */
+export const isActionApplied = (booking, actor, action) =>
+  listActorRows(booking, actor).some((row) => row.action === action && row.target === booking.status);

@@ -1,0 +1,29 @@
+import { OPEN_STATUSES } from '../domain/transitions.js';
+import { iteratePages } from '../middleware/documents.js';
+import { transitionBooking } from './transitionBooking.js';
+
+// The bookings of one page are canceled concurrently.
+const PAGE_SIZE = 10;
+
+/**
+ * Cancels the requested and accepted bookings that `userId` has in `role`, and releases their holds.
+ * @param {{ userId: string, role: 'owner' | 'provider', reason: 'provider_revoked' | 'account_deleted' }} request
+ */
+export async function cancelOpenBookings(context, { userId, role, reason }) {
+  const { db } = context;
+  const query =
+    role === 'owner'
+      ? db.collection('bookings').where('ownerId', '==', userId).where('status', 'in', OPEN_STATUSES)
+      : db.collection('bookings').where('providerId', '==', userId).where('status', 'in', OPEN_STATUSES);
+
+  async function cancelIfOpen({ id: bookingId }) {
+    try {
+      await transitionBooking(context, { bookingId, action: 'cancel', userId: null, reason });
+    } catch (error) {
+      if (error.code !== 'invalid-transition') throw error;
+    }
+  }
+
+  for await (const snapshots of iteratePages(query, PAGE_SIZE))
+    await Promise.all(snapshots.map(cancelIfOpen));
+}

@@ -1,0 +1,97 @@
+import { subHours } from 'date-fns/subHours';
+import { REQUEST_EXPIRY_HOURS, UNSTARTED_EXPIRY_HOURS } from '../domain/timeWindows.js';
+import { convertSnapshot } from '../domain/documents.js';
+import { STAY_KINDS } from '../domain/pricing.js';
+import { defineSchedule } from '../middleware/definitions.js';
+import { iteratePages } from '../middleware/documents.js';
+import { reconcilePayment } from '../payments/reconcilePayment.js';
+import { sendCheckInReminder, sendCheckOutReminder } from './bookingNotifications.js';
+import { transitionBooking } from './transitionBooking.js';
+
+// The documents of one page are processed concurrently.
+const PAGE_SIZE = 20;
+// A reminder goes out in this window after the missed time. Its notification id makes it go out once.
+const REMINDER_WINDOW_HOURS = { from: 1, to: 6 };
+
+async function expireBooking(context, { id: bookingId }) {
+  try {
+    await transitionBooking(context, { bookingId, action: 'expire', userId: null });
+  } catch (error) {
+    // A party has changed the booking since the query.
+    if (!['invalid-transition', 'booking-not-due'].includes(error.code)) throw error;
+  }
+}
+
+function listJobs({ db }, now) {
+  const windowStart = subHours(now, REMINDER_WINDOW_HOURS.to);
+  const windowEnd = subHours(now, REMINDER_WINDOW_HOURS.from);
+  return [
+    {
+      name: 'expireUnansweredRequests',
+      query: db
+        .collection('bookings')
+        .where('status', '==', 'requested')
+        .where('createdAt', '<=', subHours(now, REQUEST_EXPIRY_HOURS)),
+      run: expireBooking,
+    },
+    {
+      name: 'expireEndedRequests',
+      query: db.collection('bookings').where('status', '==', 'requested').where('end', '<=', now),
+      run: expireBooking,
+    },
+    {
+      name: 'expireUnstartedBookings',
+      query: db
+        .collection('bookings')
+        .where('status', '==', 'accepted')
+        .where('end', '<=', subHours(now, UNSTARTED_EXPIRY_HOURS)),
+      run: expireBooking,
+    },
+    {
+      name: 'remindOfCheckIn',
+      query: db
+        .collection('bookings')
+        .where('status', '==', 'accepted')
+        .where('kind', 'in', STAY_KINDS)
+        .where('start', '>', windowStart)
+        .where('start', '<=', windowEnd),
+      run: sendCheckInReminder,
+    },
+    {
+      name: 'remindOfCheckOut',
+      query: db
+        .collection('bookings')
+        .where('status', '==', 'in_progress')
+        .where('kind', 'in', STAY_KINDS)
+        .where('end', '>', windowStart)
+        .where('end', '<=', windowEnd),
+      run: sendCheckOutReminder,
+    },
+    {
+      name: 'reconcilePayments',
+      query: db.collection('payments').where('dueAt', '<=', now),
+      run: (context, payment) => reconcilePayment(context, payment.id),
+    },
+  ];
+}
+
+async function runJob(context, { name, query, run }) {
+  async function processSnapshot(snapshot) {
+    try {
+      await run(context, convertSnapshot(snapshot));
+    } catch (error) {
+      context.logger.error(`${name} failed`, { bookingId: snapshot.id, cause: error.message });
+    }
+  }
+
+  for await (const snapshots of iteratePages(query, PAGE_SIZE))
+    await Promise.all(snapshots.map(processSnapshot));
+}
+
+export const processDueBookings = defineSchedule({
+  schedule: 'every 5 minutes',
+  options: { timeoutSeconds: 300 },
+  async handler(context) {
+    for (const job of listJobs(context, context.getNow())) await runJob(context, job);
+  },
+});
