@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 /**
  * @typedef {object} LocalNotification
@@ -20,6 +20,7 @@ import { Platform } from 'react-native';
  *   shows it even if the process has died. Android's alarms are inexact, so it can be late.
  * @property {(id: string) => Promise<void>} cancel Removes a visible or scheduled notification.
  * @property {() => Promise<void>} cancelAll
+ * @property {() => Promise<void>} openSettings Opens the system page on which notifications can be allowed.
  * @property {(listener: (link: string) => void) => () => void} subscribeToTaps Also reports, once, the tap
  *   that launched the app. Returns the unsubscribe function.
  */
@@ -111,5 +112,14 @@ export function createLocalNotifications() {
       };
     },
   });
-  return { checkPermission, requestPermission, show, schedule, cancel, cancelAll, subscribeToTaps };
+  return {
+    checkPermission,
+    requestPermission,
+    show,
+    schedule,
+    cancel,
+    cancelAll,
+    subscribeToTaps,
+    openSettings: () => Linking.openSettings(),
+  };
 }
