@@ -71,25 +71,25 @@ export function changeSelection(provider, selection, changes, now) {
   return changed;
 }
 
-/** Returns the first selection with an available start from `startDate` on. Both dates are optional. */
-export function createSelection(provider, { kind, startDate, endDate, ...times }, now) {
+/** Returns the default selection for a `kind` and, optionally, any other fields of a Selection. */
+export function createSelection(provider, criteria, now) {
+  const requested = { durationMinutes: WALK_BLOCK_MINUTES, ...criteria };
+  const selectDate = (startDate, after) => changeSelection(provider, requested, { startDate }, after);
   const startDateRange = getStartDateRange(provider.timeZone, now);
-  const requested = { kind, startDate, endDate, durationMinutes: WALK_BLOCK_MINUTES, ...times };
-  const firstDate = clampDate(startDate, startDateRange);
+  const firstDate = clampDate(criteria.startDate, startDateRange);
+  const acceptsAnyTime = criteria.kind === 'walk' && !criteria.startTime;
+
   for (const dateKey of listDatesFrom(firstDate, startDateRange)) {
-    // Short notice is better than leaving the date that the owner asked for.
-    const noticeOptions = dateKey === startDate ? [DEFAULT_NOTICE_MINUTES, 0] : [DEFAULT_NOTICE_MINUTES];
-    for (const noticeMinutes of noticeOptions) {
-      const selection = changeSelection(
-        provider,
-        requested,
-        { startDate: dateKey },
-        addMinutes(now, noticeMinutes),
-      );
-      if (selection.startTime) return selection;
-    }
+    const isRequestedDate = dateKey === criteria.startDate;
+    let selection = selectDate(dateKey, addMinutes(now, DEFAULT_NOTICE_MINUTES));
+    // Short notice is better than leaving the requested date.
+    if (isRequestedDate && !selection.startTime) selection = selectDate(dateKey, now);
+    if (!selection.startTime) continue;
+    // A stay or a repeated walk skips today if its usual start has passed.
+    if (isRequestedDate || acceptsAnyTime || selection.startTime === selectDate(dateKey, EPOCH).startTime)
+      return selection;
   }
-  return changeSelection(provider, requested, { startDate: firstDate }, now);
+  return selectDate(firstDate, now);
 }
 
 /** Returns whether some booking of `dates.kind` fits the provider's availability on `dates`. */

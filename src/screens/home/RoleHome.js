@@ -7,6 +7,7 @@ import SegmentedControl from '../../components/common/SegmentedControl.js';
 import Greeting from '../../components/home/Greeting.js';
 import { useCurrentUser } from '../../context/CurrentUserContext.js';
 import { useHomeBookings } from '../../hooks/useHomeBookings.js';
+import LiveWalkTile from '../walk/LiveWalkTile.js';
 import { EMPTY_LIST_STATES, NO_BOOKINGS_MESSAGES, SEGMENT_LABELS, summarizeLists } from './homeText.js';
 import OwnerSetupTiles from './OwnerSetupTiles.js';
 import ProviderSetupTiles from './ProviderSetupTiles.js';
@@ -20,7 +21,9 @@ function RoleHome({ role }) {
   const openFindCare = () => navigation.navigate('FindCare');
 
   function renderBooking(booking) {
-    /*LIVE*/
+    if (isOwner && booking.kind === 'walk' && booking.status === 'in_progress') {
+      return <LiveWalkTile booking={booking} />;
+    }
     const openBooking = () => navigation.navigate('BookingDetail', { bookingId: booking.id });
     return <BookingTile key={booking.id} booking={booking} role={role} onPress={openBooking} />;
   }
