@@ -268,6 +268,10 @@ service cloud.firestore {
       allow read: if isSignedIn();
     }
 
+    match /earnings/{providerId} {
+      allow get: if isCaller(providerId);
+    }
+
     match /payouts/{bookingId} {
       allow read: if isCaller(resource.data.providerId);
     }

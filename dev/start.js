@@ -4,6 +4,7 @@ import { createDevContext } from './functions/createDevContext.js';
 import { LOGINS } from './seed/logins.js';
 import { seedSampleData } from './seed/seedSampleData.js';
 import { startScheduler } from './server/startScheduler.js';
+import { startWebhookDelivery } from './server/stripe/webhooks.js';
 import { OUTPUT_DIRECTORY, runSupervised } from './stack/processes.js';
 import { startBackend } from './stack/startBackend.js';
 import { startMetro } from './stack/webApp.js';
@@ -13,6 +14,7 @@ runSupervised(async () => {
   const context = createDevContext();
   await seedSampleData(context);
   startScheduler(context);
+  startWebhookDelivery();
   console.log('Building the app…');
   await startMetro();
   console.log(`

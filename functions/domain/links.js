@@ -2,6 +2,7 @@ export const APP_SCHEME = 'amblepaw';
 
 // App paths that notifications open. Each matches a path in src/screens/routes.js.
 export const getBookingPath = (bookingId) => `/bookings/${bookingId}`;
+export const getUpdatePaymentPath = (bookingId) => `/bookings/${bookingId}/payment`;
 export const getChatPath = (bookingId) => `/bookings/${bookingId}/chat`;
 export const getLiveWalkPath = (bookingId) => `/bookings/${bookingId}/live`;
 export const getActiveWalkPath = (bookingId) => `/bookings/${bookingId}/active`;

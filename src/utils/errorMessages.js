@@ -16,6 +16,7 @@ const REFUSAL_MESSAGES = {
   'pet-not-found': 'One of these pets is no longer in My Pets. Choose your pets again.',
   'self-booking': 'You can’t book yourself.',
   'provider-not-verified': 'Bookings need an approved ID check, and this provider doesn’t have one now.',
+  'provider-not-bookable': 'This provider isn’t taking bookings right now.',
   'service-not-offered': 'This provider no longer offers that service.',
   'start-in-past': 'That start time has passed. Choose a later one.',
   'start-too-far': `You can book up to ${LIMITS.advanceDays} days ahead.`,

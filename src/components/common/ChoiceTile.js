@@ -29,7 +29,7 @@ function ChoiceTile({
       {...touchableProps}
     >
       {icon ? <Icon name={icon} size={24} color={colors.primary} /> : leading}
-      <View style={!isCompact && styles.text}>
+      <View style={isCompact ? styles.compactText : styles.text}>
         <AppText variant={isCompact ? 'detail' : 'body'} isBold={isCompact} isCentered={isCompact}>
           {label}
         </AppText>
@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
   compactTile: {
     flexGrow: 1,
     minWidth: '30%',
+    maxWidth: '100%',
     flexDirection: 'column',
     justifyContent: 'center',
     gap: spacing.tiny,
@@ -75,6 +76,7 @@ const styles = StyleSheet.create({
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.successContainer },
   text: { flex: 1 },
+  compactText: { maxWidth: '100%' },
   cornerIcon: { position: 'absolute', top: 1, right: 1 },
 });
 

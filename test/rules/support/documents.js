@@ -64,6 +64,7 @@ export const WALK_EVENT = { ...RECORD, type: 'pee' };
 
 export const SERVER_ONLY_COLLECTIONS = [
   'payments',
+  'paymentProfiles',
   'images',
   'imageContents',
   'verificationAuditLog',
@@ -97,6 +98,7 @@ export const STORED_DOCUMENTS = {
   'walkSessions/active/walkEvents/00000000': { ...WALK_EVENT, seq: 0 },
   'walkSessions/completed23h': { ...PARTIES, state: 'ended' },
   'reviews/stored': { ...PARTIES, stars: 4 },
+  'earnings/provider': { paidMinor: 0 },
   'payouts/stored': { providerId: 'provider', amountMinor: 1700, state: 'pending' },
   ...Object.fromEntries(SERVER_ONLY_COLLECTIONS.map((path) => [`${path}/owner`, PARTIES])),
 };

@@ -98,6 +98,7 @@ const ROWS = [
     changes: { state: 'paid' },
     allowed: { get: PROVIDER, list: PROVIDER },
   },
+  { path: 'earnings/provider', newId: 'owner', changes: { paidMinor: 1 }, allowed: { get: PROVIDER } },
   ...SERVER_ONLY_COLLECTIONS.map((path) => ({
     path: `${path}/owner`,
     filter: ['ownerId', 'owner'],
