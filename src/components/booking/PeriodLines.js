@@ -28,7 +28,7 @@ function listLines(period, isCompact) {
 }
 
 /** The dates, times and service of `period`, which is a booking or a quote. Compact lines share rows. */
-function PeriodLines({ period, isCompact }) {
+function PeriodLines({ period, isCompact, children }) {
   return (
     <View style={[styles.lines, isCompact && styles.compact]}>
       {listLines(period, isCompact).map(({ icon, text }) => (
@@ -36,6 +36,7 @@ function PeriodLines({ period, isCompact }) {
           {text}
         </IconText>
       ))}
+      {children}
     </View>
   );
 }

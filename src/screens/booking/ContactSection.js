@@ -1,5 +1,6 @@
 import { Linking } from 'react-native';
 import { isChatOpen } from '../../../functions/domain/timeWindows.js';
+import { ACTIVE_STATUSES } from '../../../functions/domain/transitions.js';
 import { subscribeToContactDetails } from '../../api/bookings.js';
 import ContactLines from '../../components/booking/ContactLines.js';
 import AsyncContent from '../../components/common/AsyncContent.js';
@@ -21,17 +22,20 @@ function ContactSection({ booking, role, now }) {
   const isReadable = isOwnAddress || isChatOpen(booking, now);
   const params = { bookingId: booking.id, userId: isWalk ? booking.ownerId : booking.providerId };
   const result = useSubscription(subscribeToContactDetails, isReadable ? params : null);
-  if (isReadable ? result.data === null : booking.status !== 'requested') return null;
+  const title = isWalk ? 'Pickup address' : 'Drop-off address';
 
+  if (!isReadable || result.data === null) {
+    if (isOwnAddress || !ACTIVE_STATUSES.includes(booking.status)) return null;
+    const hiddenText = `You’ll see it once ${role === 'owner' ? 'they' : 'you'} accept.`;
+    return (
+      <Card title={title}>
+        <IconText icon="map-marker-outline">{isReadable ? 'Ask for it in the chat.' : hiddenText}</IconText>
+      </Card>
+    );
+  }
   return (
-    <Card title={isWalk ? 'Pickup address' : 'Drop-off address'}>
-      {isReadable ? (
-        <AsyncContent result={result}>{(details) => <ContactLines details={details} />}</AsyncContent>
-      ) : (
-        <IconText icon="lock-outline">
-          {role === 'owner' ? 'You’ll see it once they accept.' : 'You’ll see it once you accept.'}
-        </IconText>
-      )}
+    <Card title={title}>
+      <AsyncContent result={result}>{(details) => <ContactLines details={details} />}</AsyncContent>
       {!isOwnAddress && result.data?.phone && (
         <Button label="Call" icon="phone" variant="outlined" onPress={() => openDialer(result.data.phone)} />
       )}
