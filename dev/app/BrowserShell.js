@@ -1,11 +1,15 @@
 import { ServicesContext } from '../../src/context/ServicesContext.js';
 import PromptHost from './PromptHost.js';
+import NotificationStrip from './tracking/NotificationStrip.js';
+import SimulatorControls from './tracking/SimulatorControls.js';
 
 /** Surrounds the app with the stand-ins for a phone's own interface. */
 function BrowserShell({ services, children }) {
   return (
     <ServicesContext value={services}>
+      <NotificationStrip />
       {children}
+      <SimulatorControls />
       <PromptHost />
     </ServicesContext>
   );

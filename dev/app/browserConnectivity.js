@@ -1,10 +1,15 @@
 import { createStore } from 'zustand/vanilla';
+import { simulatorStore } from './tracking/simulatorStore.js';
+
+const readState = () => ({ isOnline: navigator.onLine && !simulatorStore.getState().isOffline });
 
 /** @returns {import('../../src/platform/connectivity.js').Connectivity} */
 export function createBrowserConnectivity() {
-  const connectivity = createStore(() => ({ isOnline: navigator.onLine }));
-  for (const eventName of ['online', 'offline']) {
-    window.addEventListener(eventName, () => connectivity.setState({ isOnline: navigator.onLine }));
+  const connectivity = createStore(readState);
+  function updateState() {
+    if (readState().isOnline !== connectivity.getState().isOnline) connectivity.setState(readState());
   }
+  for (const eventName of ['online', 'offline']) window.addEventListener(eventName, updateState);
+  simulatorStore.subscribe(updateState);
   return connectivity;
 }

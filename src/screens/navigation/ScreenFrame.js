@@ -5,6 +5,7 @@ import HeaderBar from '../../components/navigation/HeaderBar.js';
 import OfflineBanner from '../../components/navigation/OfflineBanner.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { colors } from '../../styles/theme.js';
+import DeviceWalkBanner from './DeviceWalkBanner.js';
 
 const TAB_EDGES = ['top', 'right'];
 
@@ -12,7 +13,7 @@ const TAB_EDGES = ['top', 'right'];
  * Wraps every screen in its insets, keyboard avoidance, header and banners.
  * A screen changes its header with `navigation.setOptions({ title, headerRight })`.
  */
-function ScreenFrame({ navigation, options, isTab, children }) {
+function ScreenFrame({ navigation, route, options, isTab, children }) {
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const canGoBack = !isTab && navigation.canGoBack();
@@ -22,6 +23,7 @@ function ScreenFrame({ navigation, options, isTab, children }) {
         <HeaderBar title={options.title} onBack={canGoBack ? navigation.goBack : undefined}>
           {options.headerRight?.()}
         </HeaderBar>
+        {isFocused && <DeviceWalkBanner navigation={navigation} route={route} />}
         {isFocused && !isOnline && <OfflineBanner />}
         <View style={styles.content}>{children}</View>
       </SafeAreaView>
