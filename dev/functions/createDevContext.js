@@ -3,8 +3,8 @@ import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { createContext } from '../../functions/createContext.js';
 import { createInboxPushSender } from '../../functions/notifications/inboxPushSender.js';
-import { createStripeGateway } from '../../functions/payments/stripeGateway.js';
-import { CURRENCY, FUNCTIONS_URL, HOST, PORTS, PROJECT_ID, STRIPE_WEBHOOK_SECRET } from '../environment.js';
+import { CURRENCY, FUNCTIONS_URL, HOST, PORTS, PROJECT_ID } from '../environment.js';
+import { createDevPaymentGateway } from './createDevPaymentGateway.js';
 import { createRecordingPushSender } from './recordingPushSender.js';
 
 /** Returns a Context on the emulators and the dev server's fakes. */
@@ -22,11 +22,7 @@ export function createDevContext({ projectId = PROJECT_ID, ...dependencies } = {
       functionsUrl: FUNCTIONS_URL,
       imageLinkSecret: 'local-link-secret',
     },
-    paymentGateway: createStripeGateway({
-      secretKey: 'sk_test_local',
-      webhookSecret: STRIPE_WEBHOOK_SECRET,
-      clientOptions: { protocol: 'http', host: HOST, port: PORTS.devServer },
-    }),
+    paymentGateway: createDevPaymentGateway({ projectId, getNow: dependencies.getNow }),
     pushSender: createRecordingPushSender(createInboxPushSender(getFirestore(app))),
     ...dependencies,
   });
