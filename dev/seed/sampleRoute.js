@@ -2,7 +2,7 @@ import { convertToRadians, METERS_PER_DEGREE, wrapLongitude } from '../../functi
 
 export const POINT_INTERVAL_MS = 5000;
 const DEFAULT_ORIGIN = { lat: 45.5212, lng: -122.6301 };
-const STEP_M = 6.2;
+const LOOP_STEP_COUNT = 330;
 // Of every 60 points, the last 7 are spent standing still.
 const CYCLE_POINT_COUNT = 60;
 const MOVING_POINT_COUNT = 53;
@@ -33,7 +33,7 @@ export function createSamplePoint(seq, { startedAt, origin = DEFAULT_ORIGIN }) {
   const stepCount =
     Math.floor(seq / CYCLE_POINT_COUNT) * MOVING_POINT_COUNT +
     Math.min(seq % CYCLE_POINT_COUNT, MOVING_POINT_COUNT);
-  const [eastM, northM] = getLoopOffset(stepCount * STEP_M);
+  const [eastM, northM] = getLoopOffset((stepCount * LOOP_LENGTH_M) / LOOP_STEP_COUNT);
   const metersPerLngDegree = METERS_PER_DEGREE * Math.cos(convertToRadians(origin.lat));
   return {
     seq,

@@ -15,12 +15,15 @@ const createSampleEvents = (points) =>
       recordedAt,
     }));
 
+export const getWalkRecordPath = (bookingId, collectionName, seq) =>
+  `walkSessions/${bookingId}/${collectionName}/${String(seq).padStart(8, '0')}`;
+
 /** Stores points or events; `collectionName` is 'points' or 'walkEvents'. */
 export async function seedWalkRecords({ db }, { bookingId, collectionName, records }) {
   for (let index = 0; index < records.length; index += BATCH_SIZE) {
     const batch = db.batch();
     for (const record of records.slice(index, index + BATCH_SIZE)) {
-      const path = `walkSessions/${bookingId}/${collectionName}/${String(record.seq).padStart(8, '0')}`;
+      const path = getWalkRecordPath(bookingId, collectionName, record.seq);
       batch.set(db.doc(path), { sessionId: bookingId, receivedAt: record.recordedAt, ...record });
     }
     await batch.commit();

@@ -9,10 +9,10 @@ const interpolateFields = (from, to, progress) =>
 
 /**
  * Eases an object of numbers from its current value to `target`. Returns `{ value, progress }`.
- * A change from or to null, or with a `durationMs` of 0, applies at once.
+ * A change from or to null, with a `durationMs` of 0 or with a new `resetKey` applies at once.
  */
-export function useTween(target, durationMs) {
-  const [tween, setTween] = useState({ from: null, to: target, progress: 1 });
+export function useTween(target, durationMs, resetKey) {
+  const [tween, setTween] = useState({ from: null, to: target, progress: 1, resetKey });
   const { from, to, progress } = tween;
 
   useEffect(() => {
@@ -32,9 +32,10 @@ export function useTween(target, durationMs) {
   }, [from, to, durationMs]);
 
   const value = progress < 1 ? interpolateFields(from, to, progress) : to;
-  if (shallow(target, to) && (durationMs > 0 || !from)) return { value, progress };
+  const isReset = resetKey !== tween.resetKey;
+  if (!isReset && shallow(target, to) && (durationMs > 0 || !from)) return { value, progress };
 
-  const isAnimated = value !== null && target !== null && durationMs > 0;
-  setTween({ from: isAnimated ? value : null, to: target, progress: isAnimated ? 0 : 1 });
+  const isAnimated = !isReset && value !== null && target !== null && durationMs > 0;
+  setTween({ from: isAnimated ? value : null, to: target, progress: isAnimated ? 0 : 1, resetKey });
   return isAnimated ? { value, progress: 0 } : { value: target, progress: 1 };
 }

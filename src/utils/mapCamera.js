@@ -6,7 +6,7 @@ const TILE_SIZE = 512;
 const MAX_LATITUDE = 85.051;
 const MAX_FIT_ZOOM = 17.5;
 // Keeps the markers at the route's edges in view; a pin extends above its position.
-const FIT_MARGINS = { horizontal: 32, top: 48, bottom: 24 };
+const FIT_MARGINS = { horizontal: 40, top: 56, bottom: 28 };
 export const ZOOM_RANGE = { min: 2, max: 20 };
 
 const clampValue = (value, min, max) => Math.min(max, Math.max(min, value));

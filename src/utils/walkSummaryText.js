@@ -17,7 +17,7 @@ export function describeCoverage({ route, report: { coveragePercent } }) {
   if (coveragePercent === 100) return { tone: 'success', icon: 'check', title };
   const detail =
     route.gaps.length > 0 ? 'Dashed stretches had no GPS' : 'The timeline shows when GPS was missing';
-  return { tone: 'info', icon: 'map-marker-path', title, detail };
+  return { tone: 'info', icon: 'map-marker-distance', title, detail };
 }
 
 export const listSummaryFigures = ({ distanceM, startedAt, endedAt, report }) => [

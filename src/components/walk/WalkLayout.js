@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   card: { ...floatingShadow, overflow: 'hidden', backgroundColor: colors.surface },
   bottomCard: { maxHeight: '58%', borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
   wideCard: { width: WIDE_CARD_WIDTH, flexShrink: 1, margin: spacing.medium, borderRadius: CARD_RADIUS },
-  content: { gap: spacing.compact, padding: spacing.medium },
+  content: { gap: spacing.medium, padding: spacing.medium },
   footer: {
     gap: spacing.small,
     paddingHorizontal: spacing.medium,

@@ -9,13 +9,15 @@ const SEGMENT_FILTER = ['==', ['get', 'isGap'], false];
 const GAP_FILTER = ['==', ['get', 'isGap'], true];
 const LINE_STYLE = { lineColor: mapColors.route, lineWidth: LINE_WIDTHS.route, lineJoin: 'round' };
 
+const GAP_STYLE = { lineColor: mapColors.stale, lineWidth: LINE_WIDTHS.gap, lineDasharray: GAP_DASHES };
+
 const LAYERS_BY_VARIANT = {
-  backdrop: { line: { filter: SEGMENT_FILTER, style: { ...LINE_STYLE, lineOpacity: BACKDROP_OPACITY } } },
+  backdrop: {
+    gap: { filter: GAP_FILTER, style: { ...GAP_STYLE, lineOpacity: BACKDROP_OPACITY } },
+    line: { filter: SEGMENT_FILTER, style: { ...LINE_STYLE, lineOpacity: BACKDROP_OPACITY } },
+  },
   route: {
-    gap: {
-      filter: GAP_FILTER,
-      style: { lineColor: mapColors.stale, lineWidth: LINE_WIDTHS.gap, lineDasharray: GAP_DASHES },
-    },
+    gap: { filter: GAP_FILTER, style: GAP_STYLE },
     casing: {
       filter: SEGMENT_FILTER,
       style: { ...LINE_STYLE, lineColor: colors.surface, lineWidth: LINE_WIDTHS.casing },

@@ -28,7 +28,7 @@ function SvgCanvas({
   renderMarker,
   onCameraMove,
 }) {
-  const { value: camera } = useTween(targetCamera, isManual ? 0 : MOVE_DURATION_MS);
+  const { value: camera } = useTween(targetCamera, isManual ? 0 : MOVE_DURATION_MS, viewport.width);
   const metersPerPixel = getMetersPerPixel(unprojectPosition(camera).lat, camera.zoom);
   const scaleDistance = getRoundDistance(MAX_SCALE_BAR_WIDTH * metersPerPixel);
   const scaleWidth = scaleDistance.distanceM / metersPerPixel;

@@ -47,6 +47,7 @@ function SvgRouteLines({ scene: { origin, chunks, backdropChunks }, camera, view
         strokeLinecap="butt"
         strokeDasharray={GAP_DASHES.map((length) => length * gapWidth)}
       >
+        <G strokeOpacity={BACKDROP_OPACITY}>{renderPaths(backdropChunks, 'gaps')}</G>
         {renderPaths(chunks, 'gaps', 'route-gap')}
       </G>
       <G stroke={colors.surface} strokeWidth={LINE_WIDTHS.casing / scale}>
