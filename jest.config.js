@@ -44,6 +44,7 @@ export default {
     createNodeProject('unit'),
     createNodeProject('rules'),
     createNodeProject('functions'),
+    createNodeProject('build'),
     createNativeProject('android'),
     createNativeProject('ios'),
   ],

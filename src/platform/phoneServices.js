@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getReactNativePersistence } from 'firebase/auth';
+import { createTrackingServices } from '../tracking/createTrackingServices.js';
 import { appState } from './appState.js';
 import { createConnectivity } from './connectivity.js';
 import { draftPhotoStore } from './draftPhotoStore.js';
@@ -24,12 +25,13 @@ export function createPhoneServices({ backend, mapboxToken }) {
     appState,
     localNotifications,
     storage: AsyncStorage,
-    connectivity: createConnectivity(),
+    connectivity: createConnectivity({ appState }),
     location: createLocation(),
     foregroundService: createForegroundService({ appState, localNotifications }),
   };
   return {
     ...adapters,
+    ...createTrackingServices(adapters),
     photoPicker,
     draftPhotoStore,
     push: createInboxPushService(adapters),
