@@ -1,4 +1,5 @@
 import { summarizeRoute } from '../../functions/domain/route/summarizeRoute.js';
+import { getRecordId } from '../../functions/domain/walkRecords.js';
 import { createSamplePoints, POINT_INTERVAL_MS } from './sampleRoute.js';
 
 const SAMPLE_MARK_TYPES_BY_SEQ = { 55: 'pee', 116: 'poo', 176: 'water', 236: 'pee' };
@@ -16,7 +17,7 @@ const createSampleEvents = (points) =>
     }));
 
 export const getWalkRecordPath = (bookingId, collectionName, seq) =>
-  `walkSessions/${bookingId}/${collectionName}/${String(seq).padStart(8, '0')}`;
+  `walkSessions/${bookingId}/${collectionName}/${getRecordId(seq)}`;
 
 /** Stores points or events; `collectionName` is 'points' or 'walkEvents'. */
 export async function seedWalkRecords({ db }, { bookingId, collectionName, records }) {

@@ -63,9 +63,8 @@ export function subscribeToWalkPoints({ firestore }, { bookingId, afterSeq = -1 
 }
 
 /** Resolves once the server has answered a read of the walk's points, which proves this phone's connection. */
-export async function checkWalkConnection({ firestore }, { bookingId, afterSeq = -1 }) {
-  await fetchPage(createPointsQuery(firestore, bookingId, afterSeq), null, 1);
-  return true;
+export async function checkWalkConnection({ firestore }, { bookingId }) {
+  await fetchPage(createPointsQuery(firestore, bookingId, -1), null, 1);
 }
 
 export const saveWalkNote = (backend, { bookingId, note }) =>

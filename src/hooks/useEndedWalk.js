@@ -3,6 +3,7 @@ import { createWalkReport } from '../../functions/domain/route/walkReport.js';
 import { subscribeToWalkSession } from '../api/walks.js';
 import { useStoredRoute } from './useStoredRoute.js';
 import { useSubscription } from './useSubscription.js';
+import { useUnsentWalk } from './useUnsentWalk.js';
 
 const addReport = (walk) => ({ ...walk, report: walk.route && createWalkReport(walk) });
 
@@ -17,13 +18,13 @@ export function useEndedWalk(bookingId) {
   const storedRoute = useStoredRoute(session);
 
   // The upload is confirmed before the listener delivers the ended session; the local record bridges that.
-  const unsentWalk = null;
+  const unsentWalk = useUnsentWalk(bookingId);
   const [localWalk, setLocalWalk] = useState(unsentWalk);
   if (unsentWalk && unsentWalk !== localWalk) setLocalWalk(unsentWalk);
 
   const walk = useMemo(() => {
     if (session?.state === 'ended') return addReport({ ...session, route: null, ...storedRoute });
-    return localWalk && addReport({ distanceM: localWalk.route?.distanceM, ...localWalk, isUnsent: true });
+    return localWalk && addReport({ ...localWalk, isUnsent: true });
   }, [session, storedRoute, localWalk]);
 
   return { sessionResult, walk };

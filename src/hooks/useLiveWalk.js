@@ -1,25 +1,39 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { getSignalStatus } from '../../functions/domain/route/signalStatus.js';
 import { checkWalkConnection, subscribeToWalkEvents, subscribeToWalkSession } from '../api/walks.js';
 import { useServices } from '../context/ServicesContext.js';
 import { getLiveWalkState } from '../utils/liveWalkStatus.js';
 import { useIsOnline } from './useIsOnline.js';
 import { useLiveRoute } from './useLiveRoute.js';
-import { useNow } from './useNow.js';
+import { useServerNow } from './useServerNow.js';
 import { useSubscription } from './useSubscription.js';
 
 const CONNECTION_CHECK_INTERVAL_MS = 30_000;
 const CONNECTIONS_BY_CHECK_STATUS = { pending: 'connecting', success: 'connected', error: 'disconnected' };
 
-// A dead connection can look like an idle listener. Before the walker's signal is blamed, a read must succeed.
+// Until this phone's clock has been compared with the server's, the age of a point is unknown.
+function useIsClockChecked() {
+  const { serverClock } = useServices();
+  const [isChecked, setIsChecked] = useState(false);
+  useEffect(() => {
+    serverClock.synchronize().then(() => setIsChecked(true));
+  }, [serverClock]);
+  return isChecked;
+}
+
+// A dead connection, or a clock that was set forward, looks like a lost signal. Both are ruled out first.
 function useConnectionCheck(bookingId, route, signal) {
-  const { backend } = useServices();
+  const { backend, serverClock } = useServices();
   const isFocused = useIsFocused();
   const isRequired = signal?.state === 'signal_lost';
   const { status } = useQuery({
     queryKey: ['walkConnection', bookingId, isRequired && signal.lastUpdateAt],
-    queryFn: () => checkWalkConnection(backend, { bookingId, afterSeq: route.lastPoint?.seq }),
+    async queryFn() {
+      await Promise.all([checkWalkConnection(backend, { bookingId }), serverClock.synchronize()]);
+      return null;
+    },
     enabled: isRequired && isFocused,
     refetchInterval: CONNECTION_CHECK_INTERVAL_MS,
     gcTime: 0,
@@ -30,13 +44,15 @@ function useConnectionCheck(bookingId, route, signal) {
 /** Everything that the owner sees of a walk before and while it runs. `session` is null before the start. */
 export function useLiveWalk(booking) {
   const bookingId = booking.id;
-  const now = useNow(1000);
+  const now = useServerNow(1000);
   const isOnline = useIsOnline();
   const { data: session } = useSubscription(subscribeToWalkSession, { bookingId });
   const isEnabled = booking.status === 'in_progress';
   const { data: events = [] } = useSubscription(subscribeToWalkEvents, isEnabled ? { bookingId } : null);
   const { route, connection: listenerConnection } = useLiveRoute(bookingId, { isEnabled });
-  const signal = session?.state === 'active' ? getSignalStatus({ session, route, events, now }) : null;
+  const isClockChecked = useIsClockChecked();
+  const signal =
+    session?.state === 'active' && isClockChecked ? getSignalStatus({ session, route, events, now }) : null;
   const isListening = isOnline && listenerConnection === 'connected';
   const checkedConnection = useConnectionCheck(bookingId, route, isListening ? signal : null);
   const connection = isListening ? checkedConnection : listenerConnection;

@@ -1,3 +1,4 @@
+import { clamp } from 'date-fns/clamp';
 import { MAX_POINT_INTERVAL_MS } from './routeModel.js';
 import { findOutageCause, listMarks } from './walkEvents.js';
 
@@ -34,7 +35,10 @@ export function createWalkReport({ route, events, startedAt, endedAt }) {
       durationMs: gap.endMs - gap.startMs,
       cause: findOutageCause(events, gap),
     })),
-    ...listMarks(events).map(({ type, recordedAt }) => ({ type, timeMs: recordedAt.getTime() })),
+    ...listMarks(events).map(({ type, recordedAt }) => ({
+      type,
+      timeMs: clamp(recordedAt, { start: startedAt, end: endedAt }).getTime(),
+    })),
   ].sort((left, right) => left.timeMs - right.timeMs);
   return {
     movingTimeMs: Math.min(route.movingTimeMs, durationMs),
