@@ -7,7 +7,11 @@ import { listDocuments } from '../middleware/documents.js';
 import { writeContactDetails } from './bookingDocuments.js';
 import { transitionBooking } from './transitionBooking.js';
 
-async function refuseOverlappingWalk({ db }, transaction, { providerId, start, end }) {
+async function refuseOverlappingWalk({ db }, transaction, { id, providerId, start, end }) {
+  // Reading and writing this document serializes the provider's acceptances without locking a query range.
+  const lockReference = db.doc(`users/${providerId}/locks/walkSchedule`);
+  await transaction.get(lockReference);
+  transaction.set(lockReference, { bookingId: id });
   const nearbyWalks = await listDocuments(
     db
       .collection('bookings')
@@ -16,7 +20,6 @@ async function refuseOverlappingWalk({ db }, transaction, { providerId, start, e
       .where('status', 'in', ['accepted', 'in_progress'])
       .where('start', '>', subHours(start, LIMITS.walkHours))
       .where('start', '<', end),
-    transaction,
   );
   const overlappingWalk = nearbyWalks.find((walk) => walk.end > start);
   if (overlappingWalk) {

@@ -9,10 +9,10 @@ import { getApprovedProfile } from './getApprovedProfile.js';
 
 const TIMESTAMP_FIELDS = { accepted: 'acceptedAt', in_progress: 'startedAt', completed: 'completedAt' };
 
-/** Reads a booking. A caller who is not one of its parties gets `not-found`. */
+/** Reads a booking. `userId` must be one of its parties, or null for the system; others get `not-found`. */
 export async function getPartyBooking({ db }, { bookingId, userId }, transaction) {
   const booking = await getDocument(db.doc(`bookings/${bookingId}`), transaction);
-  if (!booking || !getPartyRole(booking, userId)) {
+  if (!booking || (userId !== null && !getPartyRole(booking, userId))) {
     throw new DomainError('not-found', `The caller has no booking with bookingId=${bookingId}`);
   }
   return booking;
@@ -34,9 +34,7 @@ async function applyTransition(context, transaction, request) {
   const { bookingId, action, userId, reason, allowsRepeat, extendTransaction } = request;
   const reference = context.db.doc(`bookings/${bookingId}`);
   const now = context.getNow();
-  const booking = userId
-    ? await getPartyBooking(context, { bookingId, userId }, transaction)
-    : await getDocument(reference, transaction);
+  const booking = await getPartyBooking(context, { bookingId, userId }, transaction);
   const actor = userId ? getPartyRole(booking, userId) : 'system';
   if (allowsRepeat && isActionApplied(booking, actor, action)) return booking;
 

@@ -1,5 +1,5 @@
 import { describeBooking, notifyParties } from '../bookings/notifyParties.js';
-import { EARNINGS_PATH, getBookingPath } from '../domain/links.js';
+import { EARNINGS_PATH, getUpdatePaymentPath } from '../domain/links.js';
 import { formatMoney } from '../domain/money.js';
 import { getDocument } from '../middleware/documents.js';
 import { sendNotification } from '../notifications/sendNotification.js';
@@ -13,7 +13,7 @@ export async function notifyPaymentFailure(context, { id: bookingId, attemptCoun
     owner: {
       title: 'Update your payment',
       body: `Your card didn’t work for the ${description}. Please add another card.`,
-      link: `${getBookingPath(bookingId)}/payment`,
+      link: getUpdatePaymentPath(bookingId),
     },
     provider: {
       title: 'Payment problem',

@@ -58,21 +58,27 @@ export function listOperations(payment, now) {
   return operations;
 }
 
+// Clients cannot read payments, so the state is copied to the documents that they can read.
+function publishState({ db }, transaction, { id, pendingOperation }, { state, hold }) {
+  transaction.update(db.doc(`bookings/${id}`), {
+    paymentState: state,
+    ...(hold && { paymentId: hold.intentId }),
+  });
+  if (pendingOperation === 'capture') {
+    transaction.update(db.doc(`payouts/${id}`), { hasFailedPayment: state === 'failed' });
+  }
+}
+
 /**
  * Writes `payment` with `changes` and returns the result. It derives `dueAt`, by which the scheduler finds
- * the payment, and copies a changed state or hold to an existing booking.
+ * the payment.
  */
 export function savePayment(context, transaction, payment, changes) {
   const { id, ...fields } = { ...payment, ...changes };
   const dueTimes = listOperations(fields, context.getNow()).map(({ dueAt }) => dueAt);
   fields.dueAt = dueTimes.length > 0 ? max([min(dueTimes), fields.retryAt ?? 0]) : null;
   transaction.set(getReference(context, id), fields);
-  if (payment.state && (changes.state || changes.hold)) {
-    transaction.update(context.db.doc(`bookings/${id}`), {
-      paymentState: fields.state,
-      ...(fields.hold && { paymentId: fields.hold.intentId }),
-    });
-  }
+  if (payment.state && changes.state) publishState(context, transaction, payment, fields);
   return { ...fields, id };
 }
 

@@ -4,7 +4,7 @@ import { bookingIdInputSchema } from '../domain/schemas/fields.js';
 import { paymentMethodIdSchema } from '../domain/schemas/payment.js';
 import { defineCallable } from '../middleware/definitions.js';
 import { authorizeOnSession } from './authorizeOnSession.js';
-import { canReplaceHold } from './paymentRecord.js';
+import { canReplaceHold, getPayment } from './paymentRecord.js';
 import { reconcilePayment } from './reconcilePayment.js';
 
 function needsNewHold(payment) {
@@ -40,6 +40,9 @@ export const updatePayment = defineCallable({
     });
     if (clientSecret) return { clientSecret };
     await reconcilePayment(context, bookingId);
+    if ((await getPayment(context, bookingId)).state === 'failed') {
+      throw new DomainError('card-declined', 'The capture of the new hold was refused');
+    }
     return { bookingId };
   },
 });

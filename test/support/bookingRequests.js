@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addMinutes } from 'date-fns/addMinutes';
 import { seedPet, seedProvider, seedUser } from '../../dev/seed/seedAccounts.js';
 import { createPaymentMethodId } from '../../dev/testCards.js';
+import { processDueBookings } from '../../functions/definitions.js';
 
 /** Seeds both parties and returns them with a valid `requestBooking` input: a 45-minute walk in an hour. */
 export async function seedBookingRequest(context, { cardName = 'succeeds', ...providerOptions } = {}) {
@@ -25,3 +26,11 @@ export async function seedBookingRequest(context, { cardName = 'succeeds', ...pr
 
 export const listNotificationTypes = async (context, user) =>
   (await context.readCollection(`users/${user.id}/notifications`)).map(({ type }) => type).sort();
+
+export const readBooking = (context, { id }) => context.readDocument(`bookings/${id}`);
+
+/** Sets the clock of a test context to `now` and runs the scheduled function. */
+export function runSchedulerAt(context, now) {
+  context.setNow(now);
+  return processDueBookings.run(context);
+}

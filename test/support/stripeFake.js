@@ -6,9 +6,14 @@ import * as definitions from '../../functions/definitions.js';
 const getProjectId = (context) => context.auth.app.options.projectId;
 
 async function listObjects(context, resourceName, bookingId) {
-  const headers = { Authorization: `Bearer sk_test_${getProjectId(context)}` };
-  const { data } = await (await fetch(`${DEV_SERVER_URL}/v1/${resourceName}`, { headers })).json();
-  return data.filter((object) => object.transfer_group === bookingId).reverse();
+  const headers = {
+    Authorization: `Bearer sk_test_${getProjectId(context)}`,
+    'X-Test-Now': context.getNow().getTime(),
+  };
+  const response = await fetch(`${DEV_SERVER_URL}/v1/${resourceName}?transfer_group=${bookingId}`, {
+    headers,
+  });
+  return (await response.json()).data.reverse();
 }
 
 // What the Stripe fake holds for a booking, oldest first, read without the gateway.

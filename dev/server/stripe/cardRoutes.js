@@ -33,12 +33,13 @@ export function createCardRoutes({ charges }) {
     emitWebhookEvent('payment_intent.canceled', intent);
   }
 
-  function getIntent({ params, nowMs }) {
-    const intent = intents.get(params.intentId);
+  function applyLapse(intent, nowMs) {
     const captureBefore = intent.latest_charge?.payment_method_details.card.capture_before;
     if (intent.status === 'requires_capture' && getUnixTime(nowMs) >= captureBefore) cancelIntent(intent);
     return intent;
   }
+
+  const getIntent = ({ params, nowMs }) => applyLapse(intents.get(params.intentId), nowMs);
 
   router.post('/v1/customers', ({ projectId, body }, response) => {
     response.json(customers.insert(projectId, { ...body, paymentMethodIds: [] }));
@@ -70,8 +71,10 @@ export function createCardRoutes({ charges }) {
     response.json(intent);
   });
 
-  router.get('/v1/payment_intents', ({ projectId, query }, response) => {
-    const list = intents.list(projectId, { customer: query.customer });
+  router.get('/v1/payment_intents', ({ projectId, query, nowMs }, response) => {
+    // Stripe has no `transfer_group` filter here; tests use it.
+    const list = intents.list(projectId, { customer: query.customer, transfer_group: query.transfer_group });
+    list.data.forEach((intent) => applyLapse(intent, nowMs));
     response.json({
       ...list,
       data: list.data.filter(({ created }) => created >= Number(query['created[gte]'] ?? 0)),
