@@ -1,7 +1,7 @@
 // Addresses and settings of the local stack, for both Node and the app bundle.
 
 export const PROJECT_ID = 'demo-amblepaw';
-export const HOST = '127.0.0.1';
+export const HOST = process.env.EXPO_PUBLIC_EMULATOR_HOST ?? '127.0.0.1';
 export const CURRENCY = 'USD';
 
 const BASE_PORTS = {

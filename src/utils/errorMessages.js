@@ -37,6 +37,10 @@ const REFUSAL_MESSAGES = {
   'card-authentication-failed': 'Your bank couldn’t confirm this payment. Try again or use another card.',
 
   'walk-already-active': 'You already have a walk running. End it before you start another.',
+  'tracking-blocked': ({ problem }) =>
+    problem === 'storage_full'
+      ? 'Your phone’s storage is full. Free up some space, then start the walk.'
+      : 'The walk didn’t start. Allow location and notifications, then try again.',
   'walk-active': 'You can’t sign out during a walk. End the walk first.',
   'walk-unsent': 'Your last walk hasn’t finished uploading. Reconnect, then sign out.',
 
@@ -59,24 +63,27 @@ const REFUSAL_MESSAGES = {
     `You have ${formatMoney(amountMinor, currency)} in earnings that haven’t been paid out yet.`,
 };
 
-// The Functions SDK reports a failed fetch as `functions/internal`.
-const NETWORK_ERROR_CODES = [
-  'offline',
-  'unavailable',
-  'auth/network-request-failed',
-  'functions/internal',
-  'functions/unavailable',
-];
-const TIMEOUT_ERROR_CODES = ['timeout', 'functions/deadline-exceeded'];
+const NETWORK_MESSAGE = 'We can’t reach Amblepaw. Check your connection.';
+const TIMEOUT_MESSAGE = 'This is taking longer than usual. Check your connection.';
+
+const RETRYABLE_MESSAGES = {
+  offline: NETWORK_MESSAGE,
+  unavailable: NETWORK_MESSAGE,
+  'auth/network-request-failed': NETWORK_MESSAGE,
+  // The Functions SDK reports a failed fetch as `functions/internal`.
+  'functions/internal': NETWORK_MESSAGE,
+  'functions/unavailable': NETWORK_MESSAGE,
+  timeout: TIMEOUT_MESSAGE,
+  'functions/deadline-exceeded': TIMEOUT_MESSAGE,
+  'payment-unavailable': 'Payments aren’t responding right now. Try again in a moment.',
+  'tracking-failed': 'Your phone couldn’t start tracking, so the walk didn’t start.',
+};
 
 export const isRetryableError = (error) => !Object.hasOwn(REFUSAL_MESSAGES, error.code);
 
 /** Returns the text to show for `error`, which needs only a `code`. */
 export function getErrorMessage({ code, details }) {
-  const refusal = REFUSAL_MESSAGES[code];
-  if (refusal) return typeof refusal === 'function' ? refusal(details) : refusal;
-  if (code === 'payment-unavailable') return 'Payments aren’t responding right now. Try again in a moment.';
-  if (TIMEOUT_ERROR_CODES.includes(code)) return 'This is taking longer than usual. Check your connection.';
-  if (NETWORK_ERROR_CODES.includes(code)) return 'We can’t reach Amblepaw. Check your connection.';
-  return 'Something went wrong. Please try again.';
+  const message =
+    REFUSAL_MESSAGES[code] ?? RETRYABLE_MESSAGES[code] ?? 'Something went wrong. Please try again.';
+  return typeof message === 'function' ? message(details) : message;
 }
