@@ -1,3 +1,5 @@
+import { normalizeCity } from './city.js';
+
 export const MINIMUM_AGE_YEARS = 18;
 export const IMAGE_RETENTION_DAYS = 30;
 export const UPLOAD_RETENTION_HOURS = 24;
@@ -58,3 +60,6 @@ export function calculateAge(birthDate, todayKey) {
   const yearCount = Number(todayKey.slice(0, 4)) - Number(birthDate.slice(0, 4));
   return todayKey.slice(5) < birthDate.slice(5) ? yearCount - 1 : yearCount;
 }
+
+/** Verifiers find a decision by public name, ignoring the same differences as a city search. */
+export const createSearchKey = (publicName) => normalizeCity(publicName);

@@ -5,8 +5,9 @@ const MIN_SHORT_SIDE_PX = 360;
 const HIGHLIGHT_FRACTION = 0.95;
 const MIN_HIGHLIGHT_LUMINANCE = 80;
 // Measured on the strongest edges, so that a sharp face before a soft background passes.
-const EDGE_FRACTION = 0.998;
-const MIN_SHARPNESS = 0.4;
+const EDGE_FRACTION = 0.9995;
+const EDGE_WIDTH_PX = 8;
+const MIN_SHARPNESS = 0.21;
 // Luminance differences this small come from sensor noise and rounding.
 const NOISE_LEVEL = 6;
 const AXES = [
@@ -21,24 +22,20 @@ function getPercentile(byteValues, fraction) {
   return histogram.findIndex((count) => (remainingCount -= count) <= 0);
 }
 
-/**
- * Returns the ratio of the second to the first difference of luminance along one axis.
- * It falls as edges widen, whatever their contrast, and is 0 for an image without edges.
- */
-function measureSharpness(luminance, width, { stepX, stepY }) {
-  const stride = stepY * width + stepX;
-  const slopes = new Uint8ClampedArray(luminance.length);
-  const curvatures = new Uint8ClampedArray(luminance.length);
-  for (let index = stride; index < luminance.length - stride; index += 1) {
-    const columnIndex = index % width;
-    if (columnIndex < stepX || columnIndex >= width - stepX) continue;
-    const slope = luminance[index + stride] - luminance[index];
-    slopes[index] = Math.abs(slope);
-    curvatures[index] = Math.abs(slope - (luminance[index] - luminance[index - stride]));
+function measureEdgeContrast(luminance, width, { stepX, stepY }, distancePx) {
+  const offset = (stepY * width + stepX) * distancePx;
+  const differences = new Uint8Array(luminance.length);
+  for (let index = 0; index + offset < luminance.length; index += 1) {
+    const isInsideRow = (index % width) + stepX * distancePx < width;
+    if (isInsideRow) differences[index] = Math.abs(luminance[index + offset] - luminance[index]);
   }
-  const edgeSlope = getPercentile(slopes, EDGE_FRACTION);
-  return getPercentile(curvatures, EDGE_FRACTION) / (edgeSlope + NOISE_LEVEL);
+  return getPercentile(differences, EDGE_FRACTION);
 }
+
+/** Returns the share of an edge's contrast that falls between adjacent pixels along `axis`; 0 without edges. */
+const measureSharpness = (luminance, width, axis) =>
+  measureEdgeContrast(luminance, width, axis, 1) /
+  (measureEdgeContrast(luminance, width, axis, EDGE_WIDTH_PX) + NOISE_LEVEL);
 
 /**
  * Returns any of 'dark', 'blurred' and 'tiny'.

@@ -32,7 +32,7 @@ export const uploadImage = defineCallable({
       countUse();
     });
     const image = await processImage(Buffer.from(base64, 'base64'), purpose);
-    const imageUrl = await saveUpload(context, { ...image, ownerId: userId, purpose });
+    const imageUrl = await saveUpload(context, image, { ownerId: userId, purpose });
     return { imageUrl, qualityFlags: image.qualityFlags };
   },
 });

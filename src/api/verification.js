@@ -1,5 +1,5 @@
 import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
-import { normalizeCity } from '../../functions/domain/city.js';
+import { createSearchKey } from '../../functions/domain/verification.js';
 import { downloadImage } from './images.js';
 import { subscribeToDocument, subscribeToQuery } from './listeners.js';
 import { callFunction, fetchDocument, fetchPage } from './requests.js';
@@ -34,7 +34,7 @@ export const subscribeToPendingSubmissions = ({ firestore }, { itemLimit }, obse
 
 /** Emits the latest decisions, or with `namePrefix` those whose public name starts with it. */
 export function subscribeToDecidedSubmissions({ firestore }, { namePrefix, itemLimit }, observer) {
-  const keyPrefix = normalizeCity(namePrefix);
+  const keyPrefix = createSearchKey(namePrefix);
   const decisionsQuery = keyPrefix
     ? query(
         collection(firestore, 'verificationSubmissions'),

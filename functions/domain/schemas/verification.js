@@ -50,12 +50,14 @@ export const declaredDetailsSchema = z.strictObject({
 
 export const submissionIdInputSchema = z.strictObject({ submissionId: documentIdSchema });
 
-export const submissionInputSchema = submissionIdInputSchema.extend({
-  ...declaredDetailsSchema.shape,
-  idImageUrl: createImageUrlSchema('identity'),
-  selfieUrl: createImageUrlSchema('identity'),
-  photoUrl: createImageUrlSchema('public').nullable(),
-});
+export const submissionInputSchema = submissionIdInputSchema
+  .extend({
+    ...declaredDetailsSchema.shape,
+    idImageUrl: createImageUrlSchema('identity'),
+    selfieUrl: createImageUrlSchema('identity'),
+    photoUrl: createImageUrlSchema('public').nullable(),
+  })
+  .refine(({ idImageUrl, selfieUrl }) => idImageUrl !== selfieUrl, { path: ['selfieUrl'] });
 
 export const rejectionSchema = createReasonSchema(REJECT_REASONS);
 export const revocationSchema = createReasonSchema(REVOKE_REASONS);

@@ -1,0 +1,68 @@
+import { DomainError } from '../domain/errors.js';
+import { decisionInputSchema } from '../domain/schemas/verification.js';
+import { defineCallable } from '../middleware/definitions.js';
+import { getDocument } from '../middleware/documents.js';
+import { notifyProvider } from './notifyProvider.js';
+import { recordDecision } from './recordDecision.js';
+import { getReviewableSubmission } from './submissions.js';
+
+async function assertRepeatedDecision(
+  { db },
+  transaction,
+  submission,
+  { status, verifierId, reason = null },
+) {
+  const { decisions } = await getDocument(db.doc(`verificationReviews/${submission.id}`), transaction);
+  if (
+    decisions[0].verifierId !== verifierId ||
+    submission.status !== status ||
+    submission.rejectReason !== reason
+  ) {
+    throw new DomainError('already-decided', `submissionId=${submission.id} has status=${submission.status}`);
+  }
+}
+
+async function approveProfile({ db, getNow }, transaction, { providerId, publicName, photoUrl }) {
+  const earlierApprovals = await transaction.get(
+    db
+      .collection('verificationSubmissions')
+      .where('providerId', '==', providerId)
+      .where('status', '==', 'approved'),
+  );
+  earlierApprovals.forEach(({ ref }) => transaction.update(ref, { status: 'superseded' }));
+  transaction.update(db.doc(`providerProfiles/${providerId}`), {
+    verification: 'approved',
+    verifiedAt: getNow(),
+    displayName: publicName,
+    photoUrl,
+  });
+}
+
+// A rejected change of name or photo leaves the earlier approval in force.
+async function rejectProfile({ db }, transaction, { providerId }) {
+  const reference = db.doc(`providerProfiles/${providerId}`);
+  const { verification } = await getDocument(reference, transaction);
+  if (verification !== 'approved') transaction.update(reference, { verification: 'rejected' });
+}
+
+const PROFILE_UPDATES = { approved: approveProfile, rejected: rejectProfile };
+
+/** The first decision wins. Its own verifier may repeat it; any other gets `already-decided`. */
+export const decideSubmission = defineCallable({
+  role: 'verifier',
+  schema: decisionInputSchema,
+  async handler(context, { userId: verifierId, input }) {
+    const decision = { ...input, verifierId };
+    const decidedSubmission = await context.db.runTransaction(async (transaction) => {
+      const submission = await getReviewableSubmission(context, decision, transaction);
+      if (submission.status === 'pending') {
+        await PROFILE_UPDATES[decision.status](context, transaction, submission);
+        recordDecision(context, transaction, submission, decision);
+      } else {
+        await assertRepeatedDecision(context, transaction, submission, decision);
+      }
+      return submission;
+    });
+    await notifyProvider(context, decidedSubmission, decision.status);
+  },
+});

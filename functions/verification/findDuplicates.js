@@ -1,0 +1,35 @@
+import { isSameImage } from '../images/fingerprint.js';
+import { getDocument, listDocuments } from '../middleware/documents.js';
+
+const CANDIDATE_LIMIT = 20;
+
+const listMatchingPhotos = (review, candidate) =>
+  Object.keys(review.fingerprints).filter((photoName) =>
+    Object.values(candidate.fingerprints).some((other) => isSameImage(review.fingerprints[photoName], other)),
+  );
+
+/**
+ * Returns `{ submissionId, publicName, status, photoNames }` for each submission of another account that has
+ * one of this submission's photos. It runs on every view, so that the earlier of the two is flagged as well.
+ */
+export async function findDuplicates({ db }, submissionId) {
+  const review = await getDocument(db.doc(`verificationReviews/${submissionId}`));
+  const candidates = await listDocuments(
+    db
+      .collection('verificationReviews')
+      .where('fingerprintBands', 'array-contains-any', review.fingerprintBands)
+      .where('providerId', '!=', review.providerId)
+      .limit(CANDIDATE_LIMIT),
+  );
+  const matches = candidates
+    .map((candidate) => ({ submissionId: candidate.id, photoNames: listMatchingPhotos(review, candidate) }))
+    .filter(({ photoNames }) => photoNames.length > 0);
+  return Promise.all(
+    matches.map(async (match) => {
+      const { publicName, status } = await getDocument(
+        db.doc(`verificationSubmissions/${match.submissionId}`),
+      );
+      return { ...match, publicName, status };
+    }),
+  );
+}

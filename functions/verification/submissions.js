@@ -1,0 +1,25 @@
+import { DomainError } from '../domain/errors.js';
+import { getDocument, listDocuments } from '../middleware/documents.js';
+
+/** Returns the most recent submission of `providerId`, or null. */
+export async function getLatestSubmission({ db }, providerId, transaction) {
+  const [submission = null] = await listDocuments(
+    db
+      .collection('verificationSubmissions')
+      .where('providerId', '==', providerId)
+      .orderBy('submittedAt', 'desc')
+      .limit(1),
+    transaction,
+  );
+  return submission;
+}
+
+/** Reads a submission for a verifier, who must not be its provider. */
+export async function getReviewableSubmission({ db }, { submissionId, verifierId }, transaction) {
+  const submission = await getDocument(db.doc(`verificationSubmissions/${submissionId}`), transaction);
+  if (!submission) throw new DomainError('not-found', `No submission has submissionId=${submissionId}`);
+  if (submission.providerId === verifierId) {
+    throw new DomainError('self-review', `The caller is the provider of submissionId=${submissionId}`);
+  }
+  return submission;
+}
