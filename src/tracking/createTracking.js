@@ -86,9 +86,10 @@ export function createTracking(services) {
     reconcileTracking,
     startWalk: starter.startWalk,
     /** Resolves once sharing has stopped. The upload and the booking's completion follow by themselves. */
-    endWalk(bookingId) {
+    async endWalk(bookingId) {
       const tappedAtMs = serverClock.getNowMs();
-      return applyChange(() => registry.getWalk(bookingId)?.endLocally(tappedAtMs));
+      await applyChange(() => registry.getWalk(bookingId)?.endLocally(tappedAtMs));
+      registry.retryUploads();
     },
     /** `type` is one of MARK_TYPES. */
     addMark: (type) =>

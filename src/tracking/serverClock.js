@@ -3,21 +3,23 @@ import { createErrorLogger } from './createErrorLogger.js';
 import { parseValue, serializeValue } from './versionedJson.js';
 
 const STORAGE_KEY = 'serverClock';
-const MIN_CLOCK_STEP_MS = 2000;
+const MIN_BACKWARD_STEP_MS = 2000;
+const MIN_FORWARD_STEP_MS = 15_000;
 const RETRY_INTERVAL_MS = 15_000;
 
-const readDeviceClocks = () => ({ wallMs: Date.now(), monotonicMs: performance.now() });
+const readClocks = () => ({ wallMs: Date.now(), monotonicMs: performance.now() });
 
 /**
  * The server's time, estimated as the device's wall clock plus a persisted offset.
  * @param {object} dependencies
  * @param {() => Promise<{ nowMs: number }>} dependencies.fetchServerTime
  */
-export function createServerClock({ fetchServerTime, storage, readClocks = readDeviceClocks }) {
+export function createServerClock({ fetchServerTime, storage }) {
   let offsetMs = 0;
   let previousClocks = readClocks();
   let validUntilMs = -Infinity;
-  let synchronization = null;
+  let measurement = null;
+  let hasUnverifiedStep = false;
 
   const restoration = storage
     .getItem(STORAGE_KEY)
@@ -37,35 +39,50 @@ export function createServerClock({ fetchServerTime, storage, readClocks = readD
     const clocks = readClocks();
     const stepMs = clocks.wallMs - previousClocks.wallMs - (clocks.monotonicMs - previousClocks.monotonicMs);
     previousClocks = clocks;
-    if (Math.abs(stepMs) >= MIN_CLOCK_STEP_MS) validUntilMs = -Infinity;
-    if (stepMs <= -MIN_CLOCK_STEP_MS) setOffset(offsetMs - stepMs);
+    if (stepMs <= -MIN_BACKWARD_STEP_MS) {
+      setOffset(offsetMs - stepMs);
+      validUntilMs = -Infinity;
+    } else if (stepMs >= MIN_FORWARD_STEP_MS) {
+      hasUnverifiedStep = true;
+      startMeasurement();
+    }
     return clocks.wallMs;
   }
 
   async function measureOffset() {
     await restoration;
-    const sentAtMs = readClocks().monotonicMs;
+    const sentAtMs = performance.now();
     const { nowMs } = await fetchServerTime();
-    const roundTripMs = readClocks().monotonicMs - sentAtMs;
-    const wallMs = readWallClockMs();
+    const roundTripMs = performance.now() - sentAtMs;
     // A cold start delays the request and not the response, so the true offset is near the minimum.
-    const minOffsetMs = nowMs - wallMs;
+    const minOffsetMs = nowMs - readWallClockMs();
     if (offsetMs < minOffsetMs || offsetMs > minOffsetMs + roundTripMs) setOffset(minOffsetMs);
-    validUntilMs = wallMs + millisecondsInHour;
+  }
+
+  function finishMeasurement(validityMs) {
+    validUntilMs = readWallClockMs() + validityMs;
+    measurement = null;
+    hasUnverifiedStep = false;
+  }
+
+  function startMeasurement() {
+    measurement ??= measureOffset().then(
+      () => finishMeasurement(millisecondsInHour),
+      () => finishMeasurement(RETRY_INTERVAL_MS),
+    );
   }
 
   return {
     getNowMs: () => readWallClockMs() + offsetMs,
     /** Returns server time minus the device's wall clock. */
     getOffsetMs: () => offsetMs,
+    /** True from a forward step of the wall clock until the server has answered or the request has failed. */
+    isVerifyingStep: () => hasUnverifiedStep,
     waitUntilRestored: () => restoration,
     /** Measures the offset unless a recent measurement holds. On failure the previous offset stays. */
     async synchronize() {
-      if (readWallClockMs() < validUntilMs) return;
-      synchronization ??= measureOffset()
-        .catch(() => (validUntilMs = readWallClockMs() + RETRY_INTERVAL_MS))
-        .finally(() => (synchronization = null));
-      await synchronization;
+      if (readWallClockMs() >= validUntilMs) startMeasurement();
+      await measurement;
     },
   };
 }

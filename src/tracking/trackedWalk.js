@@ -44,16 +44,19 @@ export function createTrackedWalk(storedWalk, { serverClock, locationTask, ...se
     const problem = await locationTask.ensureRunning(
       createServiceContent(storedWalk, serverClock.getNowMs()),
     );
+    const nowMs = serverClock.getNowMs();
+    // The samples wait for the next batch, by when the server has said whether the clock is right.
+    if (!problem && serverClock.isVerifyingStep()) return;
     const samples = takeSamples();
     if (problem) {
       recorder.pause();
-      setOutage(problem, serverClock.getNowMs());
+      setOutage(problem, nowMs);
       return;
     }
     recorder.resume();
     recorder.addSamples(samples);
     const deadlineMs = recorder.getPointDeadlineMs();
-    setOutage(serverClock.getNowMs() > deadlineMs ? 'weak_gps' : null, deadlineMs);
+    setOutage(nowMs > deadlineMs ? 'weak_gps' : null, deadlineMs);
   }
 
   async function persist() {
