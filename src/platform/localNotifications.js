@@ -13,7 +13,8 @@ import { Linking, Platform } from 'react-native';
 /**
  * @typedef {object} LocalNotifications
  * @property {() => Promise<'granted' | 'undetermined' | 'denied'>} checkPermission `undetermined` means that
- *   a request can still show the system prompt.
+ *   a request can still show the system prompt. A blocked Android channel counts as `denied`: it would hide
+ *   the foreground service's notification or the tracking warnings.
  * @property {() => Promise<'granted' | 'denied'>} requestPermission
  * @property {(notification: LocalNotification) => Promise<void>} show
  * @property {(notification: LocalNotification & { delayMs: number }) => Promise<void>} schedule The system
@@ -32,18 +33,23 @@ async function createChannel() {
   if (Platform.OS === 'android') await Notifications.setNotificationChannelAsync(CHANNEL_ID, CHANNEL);
 }
 
+async function hasBlockedChannel() {
+  const channels = Platform.OS === 'android' ? await Notifications.getNotificationChannelsAsync() : [];
+  return channels.some(({ importance }) => importance === Notifications.AndroidImportance.NONE);
+}
+
 async function checkPermission() {
   // Android 13 reports status `denied` before the first request, so only canAskAgain is reliable.
   const { status, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (status === 'granted') return status;
+  if (status === 'granted') return (await hasBlockedChannel()) ? 'denied' : 'granted';
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
 async function requestPermission() {
   // Android 13 shows the prompt only once a channel exists.
   await createChannel();
-  const { status } = await Notifications.requestPermissionsAsync();
-  return status === 'granted' ? status : 'denied';
+  await Notifications.requestPermissionsAsync();
+  return (await checkPermission()) === 'granted' ? 'granted' : 'denied';
 }
 
 async function postNotification({ id, title, body, link, isPassive = false }, trigger) {
