@@ -12,9 +12,10 @@ import ScrollScreen from '../../components/common/ScrollScreen.js';
 import VerifiedBadge from '../../components/provider/VerifiedBadge.js';
 import { useCurrentUser } from '../../context/CurrentUserContext.js';
 import { useBookingTransitions } from '../../hooks/useBookingTransitions.js';
-import { useNow } from '../../hooks/useNow.js';
+import { useServerNow } from '../../hooks/useServerNow.js';
 import { getOtherParty } from '../../utils/bookingLabels.js';
 import { getStatusNotice, needsPaymentUpdate } from '../../utils/bookingNotices.js';
+import NotificationPrompt from '../account/NotificationPrompt.js';
 import ChatButton from '../chat/ChatButton.js';
 import BookingReviewSection from '../reviews/BookingReviewSection.js';
 import ContactSection from './ContactSection.js';
@@ -25,7 +26,7 @@ const CLOCK_INTERVAL_MS = 5000;
 
 function BookingDetail({ booking }) {
   const role = getPartyRole(booking, useCurrentUser().id);
-  const now = useNow(CLOCK_INTERVAL_MS);
+  const now = useServerNow(CLOCK_INTERVAL_MS);
   const transitions = useBookingTransitions(booking, role, now);
   const statusNotice = getStatusNotice(booking, role, now);
   const actionProps = { booking, role, transitions };
@@ -40,6 +41,9 @@ function BookingDetail({ booking }) {
         {role === 'owner' && <VerifiedBadge verifiedAt={booking.providerVerifiedAt} hasDisclaimer />}
         <ChatButton booking={booking} />
       </Card>
+      {role === 'owner' && booking.status === 'requested' && (
+        <NotificationPrompt message={`Hear as soon as ${booking.providerName} answers.`} />
+      )}
       <BookingReviewSection booking={booking} />
       <ContactSection booking={booking} role={role} now={now} />
       {booking.note && (

@@ -7,6 +7,7 @@ import Button from '../../components/common/Button.js';
 import ButtonRow from '../../components/common/ButtonRow.js';
 import { getErrorMessage } from '../../utils/errorMessages.js';
 import { createCriteriaParams, getRepeatCriteria } from '../../validation/bookingCriteria.js';
+import ProviderWalkActions from '../walk/ProviderWalkActions.js';
 
 const BUTTON_ACTIONS = ['decline', 'accept', 'checkIn', 'checkOut'];
 
@@ -45,7 +46,7 @@ export const hasMainActions = ({ booking, role, transitions }) =>
 function MainActions({ booking, role, transitions }) {
   const navigation = useNavigation();
   const { byAction } = transitions;
-  /*WALK*/
+  if (byAction.startWalk || byAction.endWalk) return <ProviderWalkActions booking={booking} />;
 
   const actions = BUTTON_ACTIONS.filter((action) => byAction[action]);
   const errorCode = actions.map((action) => byAction[action].errorCode).find(Boolean);
