@@ -18,7 +18,7 @@ export function createGoogleSignIn({ webClientId, iosClientId }) {
   }
 
   return {
-    // The library rejects overlapping calls, so a retry joins the pending request.
+    // A second native call would reject the pending one, so a retry joins it.
     requestIdToken: () => (pendingRequest ??= signIn().finally(() => (pendingRequest = null))),
     signOut: () => GoogleSignin.signOut(),
   };

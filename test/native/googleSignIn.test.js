@@ -1,21 +1,21 @@
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import { createGoogleSignIn } from '../../src/platform/googleSignIn.js';
 
-// As in the library: cancellation resolves, and a call that overlaps another rejects.
+// As in the library: cancellation resolves, and a new call rejects the one that is still pending.
 jest.mock('@react-native-google-signin/google-signin', () => {
-  let resolvePending = null;
+  let pendingCall = null;
   return {
     isSuccessResponse: (response) => response.type === 'success',
     GoogleSignin: {
       configure: jest.fn(),
       hasPlayServices: jest.fn(async () => true),
-      async signIn() {
-        if (resolvePending) throw Object.assign(new Error('Sign-in in progress'), { code: 'IN_PROGRESS' });
-        return new Promise((resolve) => (resolvePending = resolve)).finally(() => (resolvePending = null));
+      signIn() {
+        pendingCall?.reject({ code: 'ASYNC_OP_IN_PROGRESS' });
+        return new Promise((resolve, reject) => (pendingCall = { resolve, reject }));
       },
       async completeSignIn(response) {
         await new Promise(setImmediate);
-        resolvePending(response);
+        pendingCall.resolve(response);
       },
     },
   };
@@ -31,10 +31,15 @@ test('overlapping requests resolve to the same ID token', async () => {
   expect(GoogleSignin.configure).toHaveBeenCalledWith({ webClientId: 'web', iosClientId: 'ios' });
 });
 
-test('cancellation resolves to null', async () => {
-  const request = createAdapter().requestIdToken();
+test('cancellation resolves to null, and the next request opens the chooser again', async () => {
+  const googleSignIn = createAdapter();
+  const cancelledRequest = googleSignIn.requestIdToken();
   await GoogleSignin.completeSignIn({ type: 'cancelled', data: null });
-  expect(await request).toBeNull();
+  expect(await cancelledRequest).toBeNull();
+
+  const nextRequest = googleSignIn.requestIdToken();
+  await GoogleSignin.completeSignIn({ type: 'success', data: { idToken: 'token' } });
+  expect(await nextRequest).toBe('token');
 });
 
 test('missing Play services reject the request', async () => {

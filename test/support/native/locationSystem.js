@@ -100,9 +100,10 @@ export function createLocationSystem({ isAndroid }) {
       const defineTask = (name, executor) => runtime.executors.set(name, executor);
       return { 'expo-location': expoLocation, 'expo-task-manager': { defineTask } };
     },
+    destroyRuntime: () => (runtime = null),
     /** Runs the registered task with `samples`, if the system would. */
     async deliverSamples(samples) {
-      if (!state.task || !runtime.isUpdating) return;
+      if (!state.task || !runtime?.isUpdating) return;
       if (!state.isEnabled || !hasForegroundPermission()) {
         if (!isAndroid) await executeTask({ data: {}, error: LOCATION_DENIED_ERROR });
         return;

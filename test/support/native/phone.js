@@ -67,9 +67,13 @@ export function createPhone() {
     },
     /** Needs fake timers. */
     killProcess() {
+      // clearAllTimers also resets the clock.
+      const nowMs = Date.now();
       jest.clearAllTimers();
+      jest.setSystemTime(nowMs);
       appStateListeners.clear();
       networkListeners.clear();
+      location.destroyRuntime();
       service.stopService();
       setAppState('background');
     },
