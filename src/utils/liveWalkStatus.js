@@ -1,5 +1,5 @@
 import { formatDay, formatDuration, formatTime } from './dateFormat.js';
-import { OUTAGE_CAUSE_LABELS } from './walkLabels.js';
+import { OUTAGE_CAUSE_LABELS } from './outageCauseLabels.js';
 
 const STATES_BY_BOOKING_STATUS = {
   requested: 'not_started',

@@ -5,8 +5,6 @@ import { convertToRadians, METERS_PER_DEGREE } from '../../functions/domain/geo.
 const TILE_SIZE = 512;
 const MAX_LATITUDE = 85.051;
 const MAX_FIT_ZOOM = 17.5;
-// Keeps the markers at the route's edges in view; a pin extends above its position.
-const FIT_MARGINS = { horizontal: 40, top: 56, bottom: 28 };
 export const ZOOM_RANGE = { min: 2, max: 20 };
 
 const clampValue = (value, min, max) => Math.min(max, Math.max(min, value));
@@ -39,7 +37,14 @@ export function getScreenPoint(position, camera, viewport) {
   return { x: center.x + (x - camera.x) * worldSize, y: center.y + (y - camera.y) * worldSize };
 }
 
-export function fitCamera(bounds, { width, height, insets }, margins = FIT_MARGINS) {
+// Keeps the markers at the route's edges in view; a pin extends above its position.
+const getFitMargins = (width, height) => ({
+  horizontal: 16 + width / 14,
+  top: 36 + height / 14,
+  bottom: 8 + height / 12,
+});
+
+export function fitCamera(bounds, { width, height, insets }, margins = getFitMargins(width, height)) {
   const topLeft = projectPosition({ lat: bounds.north, lng: bounds.west });
   const bottomRight = projectPosition({ lat: bounds.south, lng: bounds.east });
   const freeWidth = width - insets.left - insets.right - 2 * margins.horizontal;

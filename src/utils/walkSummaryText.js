@@ -1,5 +1,4 @@
-import { formatDay, formatDuration, formatTime } from './dateFormat.js';
-import { formatDistance } from './distanceFormat.js';
+import { formatDay, formatTime } from './dateFormat.js';
 
 // Each function takes the `walk` of `useEndedWalk`.
 
@@ -17,14 +16,8 @@ export function describeCoverage({ route, report: { coveragePercent } }) {
   if (coveragePercent === 100) return { tone: 'success', icon: 'check', title };
   const detail =
     route.gaps.length > 0 ? 'Dashed stretches had no GPS' : 'The timeline shows when GPS was missing';
-  return { tone: 'info', icon: 'map-marker-distance', title, detail };
+  return { tone: 'info', icon: 'map-marker-question', title, detail };
 }
-
-export const listSummaryFigures = ({ distanceM, startedAt, endedAt, report }) => [
-  { label: 'Distance', value: formatDistance(distanceM) },
-  { label: 'Duration', value: formatDuration(endedAt - startedAt) },
-  ...(report ? [{ label: 'Moving time', value: formatDuration(report.movingTimeMs) }] : []),
-];
 
 export const formatWalkPeriod = ({ startedAt, endedAt }, timeZone) =>
   `${formatDay(startedAt, timeZone)} · ${formatTime(startedAt, timeZone)} – ${formatTime(endedAt, timeZone)}`;

@@ -35,7 +35,7 @@ function WalkFigures({ figures }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.compact, rowGap: spacing.small },
-  figure: { flexGrow: 1, minWidth: '27%' },
+  figure: { flexGrow: 1, minWidth: '27%', justifyContent: 'space-between' },
   // A nested text with a smaller line height would set that of the whole line on iOS.
   value: { lineHeight: 32, fontVariant: ['tabular-nums'] },
   unit: { lineHeight: 32 },

@@ -45,7 +45,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  text: { flexShrink: 1 },
+  // The minimum keeps the chip's width steady while an age ticks.
+  text: { minWidth: 100, flexShrink: 1 },
   detail: { fontVariant: ['tabular-nums'] },
 });
 

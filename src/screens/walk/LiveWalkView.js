@@ -9,19 +9,9 @@ import WalkLayout from '../../components/walk/WalkLayout.js';
 import WalkStatusChip from '../../components/walk/WalkStatusChip.js';
 import { useLiveWalk } from '../../hooks/useLiveWalk.js';
 import { useStoredRoute } from '../../hooks/useStoredRoute.js';
-import { formatTime, formatTimer } from '../../utils/dateFormat.js';
-import { formatDistance } from '../../utils/distanceFormat.js';
 import { describeLiveWalkStatus, isPositionCurrent } from '../../utils/liveWalkStatus.js';
+import { listLiveFigures } from '../../utils/walkFigures.js';
 import WalkPartyRow from './WalkPartyRow.js';
-
-function getEndFigure(booking, session, now) {
-  if (session.endedAt) return { label: 'Ended', value: formatTime(session.endedAt, booking.timeZone) };
-  const expectedEnd = getExpectedEnd(booking, session);
-  return {
-    label: now > expectedEnd ? 'Was due to end' : 'Expected end',
-    value: formatTime(expectedEnd, booking.timeZone),
-  };
-}
 
 function LiveWalkView({ booking }) {
   const navigation = useNavigation();
@@ -41,21 +31,13 @@ function LiveWalkView({ booking }) {
       footer={footers[status.state]}
     >
       <WalkPartyRow booking={booking} />
-      {session && (
-        <WalkFigures
-          figures={[
-            {
-              label: 'Distance',
-              value: formatDistance(session.endedAt ? session.distanceM : route.distanceM),
-            },
-            { label: 'Time', value: formatTimer(elapsedMs) },
-            getEndFigure(booking, session, now),
-          ]}
-        />
+      {status.state !== 'cancelled' && (
+        <WalkFigures figures={listLiveFigures({ booking, session, route, now, elapsedMs })} />
       )}
+      {session?.state === 'active' && <WalkProgress fraction={elapsedMs / (booking.end - booking.start)} />}
       {session && <MarkCounts events={events} />}
       {status.state === 'not_started' && (
-        <IconText icon="map-marker-path">The route appears here, live, as soon as the walk starts.</IconText>
+        <IconText icon="access-point">The route appears here once the walk starts.</IconText>
       )}
       <TimeZoneNote booking={booking} />
     </WalkLayout>

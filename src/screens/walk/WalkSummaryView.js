@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/common/AppText.js';
 import Card from '../../components/common/Card.js';
 import IconText from '../../components/common/IconText.js';
@@ -13,11 +14,12 @@ import WalkTimeline from '../../components/walk/WalkTimeline.js';
 import { useCurrentUser } from '../../context/CurrentUserContext.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useReplay } from '../../hooks/useReplay.js';
+import { spacing } from '../../styles/theme.js';
+import { listSummaryFigures } from '../../utils/walkFigures.js';
 import {
   describeCoverage,
   describeIncompleteSummary,
   formatWalkPeriod,
-  listSummaryFigures,
 } from '../../utils/walkSummaryText.js';
 import BookingReviewSection from '../reviews/BookingReviewSection.js';
 import WalkerSummaryActions from './WalkerSummaryActions.js';
@@ -62,9 +64,14 @@ function WalkSummaryView({ booking, walk }) {
         Timeline
       </AppText>
       <WalkTimeline timeline={report.timeline} timeZone={timeZone} onSelect={replay.seekTo} />
-      {booking && <BookingReviewSection booking={booking} />}
+      <View style={styles.review}>{booking && <BookingReviewSection booking={booking} />}</View>
     </WalkLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  // The review is a card, whose padding replaces that of the layout's card.
+  review: { marginHorizontal: -spacing.medium, marginBottom: -spacing.medium },
+});
 
 export default WalkSummaryView;

@@ -9,7 +9,7 @@ export const MARKER_BOX = { width: 72, height: 136 };
 const DOT_SIZE = 16;
 
 /** The position and the end are pins above their dot, which leaves the start and the marks visible. */
-function MapMarker({ type, pet, color = colors.textPrimary, pulseProgress = 1 }) {
+function MapMarker({ type, pet, recentMarkType, color = colors.textPrimary, pulseProgress = 1 }) {
   if (type !== 'position' && type !== 'end') {
     return (
       <View testID={`marker-${type}`} style={styles.badge}>
@@ -31,6 +31,11 @@ function MapMarker({ type, pet, color = colors.textPrimary, pulseProgress = 1 })
         <View style={[styles.pinHead, { backgroundColor: color }]}>
           {type === 'end' ? <EventBadge type="end" size={26} /> : <PetAvatar pet={pet} size={40} />}
         </View>
+        {recentMarkType && (
+          <View style={[styles.badge, styles.pinBadge]}>
+            <EventBadge type={recentMarkType} size={20} />
+          </View>
+        )}
       </View>
     </View>
   );
@@ -62,6 +67,7 @@ const styles = StyleSheet.create({
     borderRadius: 2,
     transform: [{ rotate: '45deg' }],
   },
+  pinBadge: { position: 'absolute', top: -6, right: -12 },
   pinHead: { ...floatingShadow, padding: 3, borderRadius: 23 },
 });
 

@@ -43,9 +43,15 @@ function RouteMapFrame({
   // A navigator may collapse a covered screen; the map keeps its last size meanwhile.
   const handleLayout = ({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout);
 
-  const renderMarker = ({ type }) =>
+  const renderMarker = ({ type, recentMarkType }) =>
     type === 'position' ? (
-      <MapMarker type={type} pet={pet} color={positionColor} pulseProgress={scene.moveProgress} />
+      <MapMarker
+        type={type}
+        pet={pet}
+        recentMarkType={recentMarkType}
+        color={positionColor}
+        pulseProgress={scene.moveProgress}
+      />
     ) : (
       <MapMarker type={type} />
     );

@@ -9,7 +9,7 @@ import {
   unprojectPosition,
   zoomCamera,
 } from '../../../utils/mapCamera.js';
-import MapGestures from './MapGestures.js';
+import PanZoomSurface from '../../common/PanZoomSurface.js';
 import MapGrid from './MapGrid.js';
 import { MARKER_BOX } from './MapMarker.js';
 import { ACCURACY_OPACITY, MOVE_DURATION_MS } from './mapStyle.js';
@@ -67,7 +67,7 @@ function SvgCanvas({
         </View>
       ))}
       <ScaleBar label={scaleDistance.label} width={Math.round(scaleWidth)} insets={viewport.insets} />
-      <MapGestures
+      <PanZoomSurface
         onPan={(offset) => onCameraMove((previous = camera) => panCamera(previous, offset))}
         onZoom={(zoom) => onCameraMove((previous = camera) => zoomCamera(previous, zoom, viewport))}
       />

@@ -6,6 +6,9 @@ import { listMarks } from '../../../../functions/domain/route/walkEvents.js';
 import { useTween } from '../../../hooks/useTween.js';
 import { MOVE_DURATION_MS } from './mapStyle.js';
 
+// The position covers a mark that was just made, so its pin shows the mark for this long.
+const RECENT_MARK_MS = 45_000;
+
 /** Whether two sets of `{ chunk }` props draw the same line. A route only grows, so the ends decide. */
 export const isSameChunk = ({ chunk: left }, { chunk: right }) =>
   left.vertices[0] === right.vertices[0] && left.vertices.at(-1) === right.vertices.at(-1);
@@ -51,6 +54,8 @@ export function useRouteScene({ route, events, isEnded, replayTimeMs }) {
   if (!position) return null;
 
   const isAtEnd = timeMs === Infinity;
+  const marks = listMarkMarkers(route, events).filter((mark) => mark.timeMs <= (replayTimeMs ?? Infinity));
+  const recentMarkType = marks.findLast((mark) => mark.timeMs > timeMs - RECENT_MARK_MS)?.type;
   return {
     origin: route.firstVertex,
     chunks,
@@ -59,8 +64,8 @@ export function useRouteScene({ route, events, isEnded, replayTimeMs }) {
     moveProgress: progress,
     markers: [
       { ...route.firstVertex, id: 'start', type: 'start' },
-      ...listMarkMarkers(route, events).filter((marker) => marker.timeMs <= (replayTimeMs ?? Infinity)),
-      { ...position, id: 'latest', type: isAtEnd ? 'end' : 'position' },
+      ...marks,
+      { ...position, id: 'latest', type: isAtEnd ? 'end' : 'position', recentMarkType },
     ],
   };
 }

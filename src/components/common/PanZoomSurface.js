@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 const WHEEL_PIXELS_PER_DOUBLING = 300;
 
 /** Reports a drag as `onPan(offset)`, and a pinch, double tap or mouse wheel as `onZoom({ factor, focus })`. */
-function MapGestures({ onPan, onZoom }) {
+function PanZoomSurface({ onPan, onZoom }) {
   const gesture = Gesture.Simultaneous(
     Gesture.Pan()
       .runOnJS(true)
@@ -33,4 +33,4 @@ function MapGestures({ onPan, onZoom }) {
   );
 }
 
-export default MapGestures;
+export default PanZoomSurface;
