@@ -7,6 +7,7 @@ const FORMAT_OPTIONS = {
   day: { weekday: 'short', month: 'short', day: 'numeric' },
   date: { year: 'numeric', month: 'short', day: 'numeric' },
   month: { year: 'numeric', month: 'long' },
+  shortMonth: { month: 'short' },
   weekday: { weekday: 'long' },
   shortWeekday: { weekday: 'short' },
 };
@@ -39,12 +40,18 @@ export function formatDay(date, timeZone = getDeviceTimeZone()) {
 
 export const formatDateKey = (dateKey) => formatDay(new Date(dateKey), 'UTC');
 
+export const formatFullDateKey = (dateKey) => formatDate(new Date(dateKey), 'UTC');
+
 /** Formats "HH:mm" for the locale. */
 export const formatTimeOfDay = (timeOfDay) =>
   formatTime(new Date(Date.UTC(1970, 0, 1, ...timeOfDay.split(':').map(Number))), 'UTC');
 
 /** "January 2027" */
 export const formatMonth = (dateKey) => formatInZone('month', new Date(dateKey), 'UTC');
+
+/** `month` is 1 for January. */
+export const formatShortMonth = (month) =>
+  formatInZone('shortMonth', new Date(Date.UTC(1970, month - 1)), 'UTC');
 
 /** `weekday` is 0 for Sunday. */
 const createWeekdayDate = (weekday) => new Date(Date.UTC(1970, 0, SUNDAY_DAY_OF_JANUARY_1970 + weekday));
