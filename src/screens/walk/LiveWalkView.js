@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { getExpectedEnd } from '../../../functions/domain/route/walkReport.js';
 import Button from '../../components/common/Button.js';
 import IconText from '../../components/common/IconText.js';
 import MarkCounts from '../../components/walk/MarkCounts.js';
 import TimeZoneNote from '../../components/walk/TimeZoneNote.js';
 import WalkFigures from '../../components/walk/WalkFigures.js';
 import WalkLayout from '../../components/walk/WalkLayout.js';
+import WalkProgress from '../../components/walk/WalkProgress.js';
 import WalkStatusChip from '../../components/walk/WalkStatusChip.js';
 import { useLiveWalk } from '../../hooks/useLiveWalk.js';
 import { useStoredRoute } from '../../hooks/useStoredRoute.js';
