@@ -52,13 +52,35 @@ function listOpenIntervals(availability, steps) {
   return intervals;
 }
 
-const containsRange = (intervals, startMs, endMs) =>
-  intervals.some((interval) => interval.startMs <= startMs && endMs <= interval.endMs);
+const findInterval = (intervals, instant) =>
+  intervals.find(({ startMs, endMs }) => startMs <= instant && instant <= endMs);
 
 /** Returns whether slots cover all of `start` to `end`, which may be one instant. Slot ends are inclusive. */
 export function isAvailableThroughout({ availability, timeZone }, start, end) {
   const steps = listSteps(timeZone, start.getTime(), end.getTime());
-  return containsRange(listOpenIntervals(availability, steps), start.getTime(), end.getTime());
+  return findInterval(listOpenIntervals(availability, steps), start)?.endMs >= end;
+}
+
+/**
+ * Returns the quarter hours of `dateKey` that are inside a slot and later than `after`, each with `openMinutes`,
+ * for how long the provider then stays available, counted up to `maxMinutes`.
+ */
+function listOpenings(schedule, { dateKey, after, maxMinutes }) {
+  if (!isAvailableOnWeekday(schedule, dateKey)) return [];
+  const { availability, timeZone } = schedule;
+  const noonMs = createZonedDate(dateKey, '12:00', timeZone).getTime();
+  const toMs = noonMs + MAX_HALF_DAY_MS + maxMinutes * millisecondsInMinute;
+  const steps = listSteps(timeZone, noonMs - MAX_HALF_DAY_MS, toMs);
+  const intervals = listOpenIntervals(availability, steps);
+  return steps
+    .filter((step) => step.dateKey === dateKey)
+    .filter((step, _, daySteps) => step === daySteps.find(({ timeOfDay }) => timeOfDay === step.timeOfDay))
+    .flatMap(({ epochMs, timeOfDay }) => {
+      const interval = epochMs > after && findInterval(intervals, epochMs);
+      if (!interval) return [];
+      const openMinutes = Math.min(maxMinutes, (interval.endMs - epochMs) / millisecondsInMinute);
+      return { timeOfDay, date: new Date(epochMs), openMinutes };
+    });
 }
 
 /**
@@ -66,15 +88,13 @@ export function isAvailableThroughout({ availability, timeZone }, start, end) {
  * from which the provider is available for `durationMinutes`. A time that the clocks skip is left out, and
  * a time that they repeat means its first occurrence.
  */
-export function listAvailableTimes({ availability, timeZone }, { dateKey, after, durationMinutes = 0 }) {
-  if (!isAvailableOnWeekday({ availability }, dateKey)) return [];
-  const durationMs = durationMinutes * millisecondsInMinute;
-  const noonMs = createZonedDate(dateKey, '12:00', timeZone).getTime();
-  const steps = listSteps(timeZone, noonMs - MAX_HALF_DAY_MS, noonMs + MAX_HALF_DAY_MS + durationMs);
-  const intervals = listOpenIntervals(availability, steps);
-  return steps
-    .filter((step) => step.dateKey === dateKey)
-    .filter((step, _, daySteps) => step === daySteps.find(({ timeOfDay }) => timeOfDay === step.timeOfDay))
-    .filter(({ epochMs }) => epochMs > after && containsRange(intervals, epochMs, epochMs + durationMs))
-    .map(({ epochMs, timeOfDay }) => ({ timeOfDay, date: new Date(epochMs) }));
+export const listAvailableTimes = (schedule, { dateKey, after, durationMinutes = 0 }) =>
+  listOpenings(schedule, { dateKey, after, maxMinutes: durationMinutes })
+    .filter(({ openMinutes }) => openMinutes === durationMinutes)
+    .map(({ timeOfDay, date }) => ({ timeOfDay, date }));
+
+/** Returns the entries of `durationsMinutes` for which `listAvailableTimes` has a time. */
+export function listAvailableDurations(schedule, { dateKey, after, durationsMinutes }) {
+  const openings = listOpenings(schedule, { dateKey, after, maxMinutes: Math.max(...durationsMinutes) });
+  return durationsMinutes.filter((minutes) => openings.some(({ openMinutes }) => openMinutes >= minutes));
 }

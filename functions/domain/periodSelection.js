@@ -1,7 +1,13 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import { convertToMinutes, isAvailableOnWeekday, listAvailableTimes } from './availability.js';
+import {
+  convertToMinutes,
+  isAvailableOnWeekday,
+  listAvailableDurations,
+  listAvailableTimes,
+} from './availability.js';
 import { changeDates, clampDate, getEndDateRange, getStartDateRange } from './bookingDates.js';
 import { checkBookingPeriod } from './bookingPeriod.js';
+import { LIMITS } from './limits.js';
 import { calculatePrice, WALK_BLOCK_MINUTES } from './pricing.js';
 import { addDaysToDateKey } from './zonedTime.js';
 
@@ -21,6 +27,7 @@ const PREFERRED_TIMES = {
   boarding: { startTime: '09:00', endTime: '17:00' },
   daycare: { startTime: '08:00', endTime: '17:00' },
 };
+const WALK_DURATIONS_MINUTES = [30, 45, 60, 90, 120, 150, 180, 240, 300, 360, 420, LIMITS.walkHours * 60];
 // A default start leaves the provider this long to answer. The owner may pick an earlier one.
 const DEFAULT_NOTICE_MINUTES = 60;
 // The first date may be partly over, so a search covers its weekday twice.
@@ -50,6 +57,16 @@ export const listEndTimes = (provider, { startDate, startTime, endDate }) =>
   listAvailableTimes(provider, { dateKey: endDate, after: EPOCH }).filter(
     ({ timeOfDay }) => endDate > startDate || timeOfDay > startTime,
   );
+
+/** Returns the walk lengths, in minutes, that fit on `startDate`, and the selected one. */
+export function listWalkDurations(provider, { startDate: dateKey, durationMinutes }, after) {
+  const durations = listAvailableDurations(provider, {
+    dateKey,
+    after,
+    durationsMinutes: WALK_DURATIONS_MINUTES,
+  });
+  return [...new Set([...durations, durationMinutes])].sort((left, right) => left - right);
+}
 
 /** Applies `changes`, then moves the end date and the times to the nearest available ones. */
 export function changeSelection(provider, selection, changes, now) {

@@ -6,7 +6,7 @@ import { useCurrentUser } from '../context/CurrentUserContext.js';
 import { selectPetIds } from '../validation/bookingCriteria.js';
 import { createBookingFormSchema } from '../validation/bookingForm.js';
 import { useDraftForm } from './useDraftForm.js';
-import { useNow } from './useNow.js';
+import { useServerNow } from './useServerNow.js';
 
 const CLOCK_INTERVAL_MS = 15_000;
 
@@ -27,7 +27,7 @@ function createDefaultValues({ provider, pets, user, criteria: { petIds, ...peri
  */
 export function useBookingDraft({ provider, pets, criteria = {} }) {
   const user = useCurrentUser();
-  const now = useNow(CLOCK_INTERVAL_MS);
+  const now = useServerNow(CLOCK_INTERVAL_MS);
   const [defaultValues] = useState(() => createDefaultValues({ provider, pets, user, criteria, now }));
   const schema = createBookingFormSchema(provider, pets, now);
   const form = useDraftForm({ draftName: `booking:${provider.id}`, schema, defaultValues });

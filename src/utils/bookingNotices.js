@@ -6,6 +6,10 @@ export const isDeclinedOrCancelled = ({ status }) => status === 'declined' || st
 export const needsPaymentUpdate = (booking) =>
   booking.paymentState === 'failed' && !isDeclinedOrCancelled(booking);
 
+/** Returns whether `role` sees the provider's net amount instead of the total. */
+export const showsNetAmount = (booking, role) =>
+  role === 'provider' && !isDeclinedOrCancelled(booking) && booking.paymentState !== 'refunded';
+
 function getRequestNotice(booking, role, now) {
   const expiry = getExpiry(booking);
   if (now >= expiry) return { tone: 'info', title: 'This request expired without an answer' };

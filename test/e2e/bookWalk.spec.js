@@ -1,4 +1,4 @@
-import { transitionBooking } from '../../functions/bookings/transitionBooking.js';
+import { addMinutes } from 'date-fns/addMinutes';
 import {
   getPriceLine,
   getTile,
@@ -8,6 +8,7 @@ import {
 } from '../support/bookingFlow.js';
 import { auditScreen, expect, getButton, getShownText, test } from '../support/e2eFixtures.js';
 import { chooseTestCard } from '../support/payments.js';
+import { startWalk } from '../support/simulatedWalker.js';
 
 const ADDRESS = '12 Alder Street';
 
@@ -53,16 +54,12 @@ test('acceptance 5: a 45-minute walk at $20 per 30 min totals $40 and nets $34',
   await getTile(provider, 'Alex Morgan').click();
   await getButton(provider, 'Accept').click();
   await expect(getButton(owner, 'View live map')).toBeVisible();
-  for (const [action, now] of [
-    ['startWalk', booking.start],
-    ['endWalk', booking.end],
-  ]) {
-    await transitionBooking(
-      { ...server, getNow: () => now },
-      { bookingId: booking.id, action, userId: booking.providerId },
-    );
-  }
-  await expect(getShownText(provider, 'Charged', { exact: true })).toBeVisible();
+  const now = new Date();
+  await server.db.doc(`bookings/${booking.id}`).update({ start: now, end: addMinutes(now, 45) });
+  await startWalk(provider);
+  await getButton(provider, 'End Walk').click();
+  await expect(getShownText(owner, 'Charged', { exact: true })).toBeVisible();
+  await getButton(provider, 'Go back').click();
   await expect(getPriceLine(provider, 'You earn')).toContainText('$34.00');
   await getButton(provider, 'Go back').click();
 

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
+import { subMinutes } from 'date-fns/subMinutes';
 import { seedBooking } from '../../dev/seed/seedBooking.js';
+import { seedWalk } from '../../dev/seed/seedWalk.js';
 import {
   createUniqueCity,
   getPicker,
@@ -93,7 +95,12 @@ test('Home opens on a running walk, and a past walk offers Update payment and Bo
   server,
 }) => {
   const parties = await seedBookingParties(server);
-  await seedBooking(server, { ...parties, status: 'in_progress' });
+  const { booking } = await seedBooking(server, {
+    ...parties,
+    status: 'in_progress',
+    start: subMinutes(new Date(), 5),
+  });
+  await seedWalk(server, { booking });
   await seedBooking(server, {
     ...parties,
     status: 'completed',

@@ -3,6 +3,7 @@ import {
   changeSelection,
   createSelection,
   isAvailableOnDates,
+  listWalkDurations,
   quoteSelection,
 } from '../../functions/domain/periodSelection.js';
 
@@ -50,6 +51,11 @@ test('a longer walk moves its start to the latest time that fits', () => {
   const now = getFridayAt('07:00');
   const selection = createSelection(PROVIDER, { kind: 'walk', startTime: '17:30' }, now);
   expect(changeSelection(PROVIDER, selection, { durationMinutes: 90 }, now).startTime).toBe('16:30');
+});
+
+test('offers the walk lengths that still fit on the date', () => {
+  const selection = { startDate: FRIDAY, durationMinutes: 30 };
+  expect(listWalkDurations(PROVIDER, selection, getFridayAt('16:20'))).toEqual([30, 45, 60, 90]);
 });
 
 test('quotes a stay across the daylight-saving change by its nights', () => {

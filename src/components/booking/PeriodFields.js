@@ -1,20 +1,19 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { isAvailableOnWeekday } from '../../../functions/domain/availability.js';
-import { getEndDateRange, getStartDateRange } from '../../../functions/domain/bookingDates.js';
-import { LIMITS } from '../../../functions/domain/limits.js';
-import { changeSelection, listEndTimes, listStartTimes } from '../../../functions/domain/periodSelection.js';
+import { changeDates, getEndDateRange, getStartDateRange } from '../../../functions/domain/bookingDates.js';
+import {
+  changeSelection,
+  listEndTimes,
+  listStartTimes,
+  listWalkDurations,
+} from '../../../functions/domain/periodSelection.js';
 import { formatDuration, formatTimeOfDay } from '../../utils/dateFormat.js';
 import DateField from '../calendar/DateField.js';
 import SelectField from '../common/SelectField.js';
 import FieldRow from './FieldRow.js';
 import ServiceKindField from './ServiceKindField.js';
 
-const WALK_DURATIONS_MINUTES = [30, 45, 60, 90, 120, 150, 180, 240, 300, 360, 420, LIMITS.walkHours * 60];
-
-const listDurationOptions = (selectedMinutes) =>
-  [...new Set([...WALK_DURATIONS_MINUTES, selectedMinutes])]
-    .sort((left, right) => left - right)
-    .map((value) => ({ value, label: formatDuration(value * millisecondsInMinute) }));
+const createDurationOption = (value) => ({ value, label: formatDuration(value * millisecondsInMinute) });
 
 function getTimeFieldProps(times) {
   const options = times.map(({ timeOfDay }) => ({ value: timeOfDay, label: formatTimeOfDay(timeOfDay) }));
@@ -33,10 +32,13 @@ function PeriodFields({ provider, value: selection, now, onChange }) {
     value: selection[name],
     onChange: (value) => onChange(changeSelection(provider, selection, { [name]: value }, now)),
   });
-  const calendarProps = {
-    highlightedDates: selection,
-    isDateAvailable: (dateKey) => isAvailableOnWeekday(provider, dateKey),
-  };
+  const startDateRange = getStartDateRange(provider.timeZone, now);
+  const hasSlot = (dateKey) => isAvailableOnWeekday(provider, dateKey);
+  // Today's slots may be over.
+  const canStartOn = (startDate) =>
+    startDate === startDateRange.minDate
+      ? listStartTimes(provider, changeDates(selection, { startDate }), now).length > 0
+      : hasSlot(startDate);
 
   return (
     <>
@@ -44,8 +46,9 @@ function PeriodFields({ provider, value: selection, now, onChange }) {
       <FieldRow>
         <DateField
           label={isWalk ? 'Date' : 'Drop-off'}
-          dateRange={getStartDateRange(provider.timeZone, now)}
-          {...calendarProps}
+          dateRange={startDateRange}
+          isDateAvailable={canStartOn}
+          highlightedDates={selection}
           {...bindField('startDate')}
         />
         <SelectField
@@ -57,7 +60,7 @@ function PeriodFields({ provider, value: selection, now, onChange }) {
       {isWalk ? (
         <SelectField
           label="Length"
-          options={listDurationOptions(selection.durationMinutes)}
+          options={listWalkDurations(provider, selection, now).map(createDurationOption)}
           isCompact
           {...bindField('durationMinutes')}
         />
@@ -66,7 +69,8 @@ function PeriodFields({ provider, value: selection, now, onChange }) {
           <DateField
             label="Pickup"
             dateRange={getEndDateRange(selection)}
-            {...calendarProps}
+            isDateAvailable={hasSlot}
+            highlightedDates={selection}
             {...bindField('endDate')}
           />
           <SelectField

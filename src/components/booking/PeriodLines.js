@@ -10,33 +10,44 @@ import { formatDuration } from '../../utils/dateFormat.js';
 import { SERVICE_LABELS } from '../../utils/labels.js';
 import IconText from '../common/IconText.js';
 
-function listLines(period, isCompact) {
-  const { kind, start, end, timeZone, unitCount } = period;
-  const { name, unit, icon } = SERVICE_LABELS[kind];
-  const length = kind === 'walk' ? formatDuration(end - start) : formatCount(unitCount, unit);
-  const timeLines =
-    kind === 'walk' || isCompact
-      ? [
-          { icon: 'calendar-blank-outline', text: formatPeriodDays(period) },
-          { icon: 'clock-outline', text: formatPeriodTimes(period) },
-        ]
-      : [
-          { icon: 'calendar-import', text: `Drop-off ${formatDayAndTime(start, timeZone)}` },
-          { icon: 'calendar-export', text: `Pickup ${formatDayAndTime(end, timeZone)}` },
-        ];
-  return [...timeLines, { icon, text: `${name} · ${length}` }];
+function listTimeLines(period, isCompact) {
+  const { kind, start, end, timeZone } = period;
+  if (kind === 'walk' || isCompact) {
+    return [
+      { icon: 'calendar-blank-outline', text: formatPeriodDays(period) },
+      { icon: 'clock-outline', text: formatPeriodTimes(period) },
+    ];
+  }
+  return [
+    { icon: 'calendar-import', text: `Drop-off ${formatDayAndTime(start, timeZone)}` },
+    { icon: 'calendar-export', text: `Pickup ${formatDayAndTime(end, timeZone)}` },
+  ];
 }
 
-/** The dates, times and service of `period`, which is a booking or a quote. Compact lines share rows. */
+function getServiceLine({ kind, start, end, unitCount }) {
+  const { name, unit, icon } = SERVICE_LABELS[kind];
+  return {
+    icon,
+    text: `${name} · ${kind === 'walk' ? formatDuration(end - start) : formatCount(unitCount, unit)}`,
+  };
+}
+
+const renderLine = ({ icon, text }) => (
+  <IconText key={icon} icon={icon} color="textPrimary">
+    {text}
+  </IconText>
+);
+
+/** The dates, times and service of `period`, a booking or a quote, then `children`. Compact lines pair up. */
 function PeriodLines({ period, isCompact, children }) {
+  const groupStyle = [styles.lines, isCompact && styles.compact];
   return (
-    <View style={[styles.lines, isCompact && styles.compact]}>
-      {listLines(period, isCompact).map(({ icon, text }) => (
-        <IconText key={icon} icon={icon} color={isCompact ? 'textSecondary' : 'textPrimary'}>
-          {text}
-        </IconText>
-      ))}
-      {children}
+    <View style={styles.lines}>
+      <View style={groupStyle}>{listTimeLines(period, isCompact).map(renderLine)}</View>
+      <View style={groupStyle}>
+        {renderLine(getServiceLine(period))}
+        {children}
+      </View>
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import { getPartyRole } from '../../../functions/domain/transitions.js';
-import PartyHeader from '../../components/booking/PartyHeader.js';
+import BookingOverview from '../../components/booking/BookingOverview.js';
 import PaymentSummary from '../../components/booking/PaymentSummary.js';
-import PeriodLines from '../../components/booking/PeriodLines.js';
 import PetRow from '../../components/booking/PetRow.js';
 import TransitionButton from '../../components/booking/TransitionButton.js';
 import TransitionDialog from '../../components/booking/TransitionDialog.js';
@@ -13,8 +12,7 @@ import VerifiedBadge from '../../components/provider/VerifiedBadge.js';
 import { useCurrentUser } from '../../context/CurrentUserContext.js';
 import { useBookingTransitions } from '../../hooks/useBookingTransitions.js';
 import { useServerNow } from '../../hooks/useServerNow.js';
-import { getOtherParty } from '../../utils/bookingLabels.js';
-import { getStatusNotice, needsPaymentUpdate } from '../../utils/bookingNotices.js';
+import { getStatusNotice, isDeclinedOrCancelled, needsPaymentUpdate } from '../../utils/bookingNotices.js';
 import NotificationPrompt from '../account/NotificationPrompt.js';
 import ChatButton from '../chat/ChatButton.js';
 import BookingReviewSection from '../reviews/BookingReviewSection.js';
@@ -31,13 +29,16 @@ function BookingDetail({ booking }) {
   const statusNotice = getStatusNotice(booking, role, now);
   const actionProps = { booking, role, transitions };
 
+  // The key scrolls back to the status notice after a decline or a cancellation.
   return (
-    <ScrollScreen footer={hasMainActions(actionProps) && <MainActions {...actionProps} />}>
+    <ScrollScreen
+      key={String(isDeclinedOrCancelled(booking))}
+      footer={hasMainActions(actionProps) && <MainActions {...actionProps} />}
+    >
       {needsPaymentUpdate(booking) && <PaymentFailureNotice booking={booking} role={role} />}
       {statusNotice && <Notice {...statusNotice} />}
       <Card>
-        <PartyHeader {...getOtherParty(booking, role)} pets={booking.pets} status={booking.status} />
-        <PeriodLines period={booking} />
+        <BookingOverview booking={booking} role={role} />
         {role === 'owner' && <VerifiedBadge verifiedAt={booking.providerVerifiedAt} hasDisclaimer />}
         <ChatButton booking={booking} />
       </Card>

@@ -14,14 +14,20 @@ import { useServices } from '../../context/ServicesContext.js';
 import { useBookingDraft } from '../../hooks/useBookingDraft.js';
 import { getErrorMessage } from '../../utils/errorMessages.js';
 
+/** Explains a default `selection` that differs from the `criteria` it was made for; otherwise returns null. */
+function describeMismatch({ displayName }, criteria, selection) {
+  const isDifferent = (name) => criteria[name] && criteria[name] !== selection[name];
+  if (isDifferent('kind')) return getErrorMessage({ code: 'service-not-offered' });
+  if (!isDifferent('startDate') && !isDifferent('endDate')) return null;
+  return `${displayName} isn’t available when you asked, so we picked the next opening.`;
+}
+
 /** The first of the two booking steps. `criteria` prefill it unless it resumes a draft. */
 function BookingForm({ provider, pets, criteria, onContinue }) {
   const { config } = useServices();
   const { form, selection, quote, errorCode, now } = useBookingDraft({ provider, pets, criteria });
   const hasDefaultPeriod = !form.formState.dirtyFields.selection && !form.isRestored;
-  const hasOtherDates = ['startDate', 'endDate'].some(
-    (name) => criteria[name] && criteria[name] !== selection[name],
-  );
+  const mismatch = hasDefaultPeriod && quote && describeMismatch(provider, criteria, selection);
   if (!form.isReady) return null;
 
   const handleContinue = form.handleSubmit(async () => {
@@ -41,12 +47,7 @@ function BookingForm({ provider, pets, criteria, onContinue }) {
     <ScrollScreen footer={footer}>
       <Stepper stepCount={2} stepIndex={0} />
       <DraftNotice form={form} />
-      {hasDefaultPeriod && hasOtherDates && (
-        <Notice
-          tone="warning"
-          message={`${provider.displayName} isn’t available when you asked, so we picked the next opening.`}
-        />
-      )}
+      {mismatch && <Notice tone="warning" message={mismatch} />}
       <FormField form={form} name="selection" component={PeriodFields} provider={provider} now={now} />
       {quote ? (
         <Notice tone="success" title={`With ${provider.displayName}`}>

@@ -43,7 +43,7 @@ function RoleHome({ role }) {
       {isOwner ? <OwnerSetupTiles /> : <ProviderSetupTiles />}
       {!isOwner && lists.active.data?.map(renderBooking)}
       {!isOwner && lists.active.hasMore && (
-        <Button label="Show more under way" variant="text" onPress={lists.active.loadMore} />
+        <Button label="Show more in progress" variant="text" onPress={lists.active.loadMore} />
       )}
       {hasBookings && (
         <SegmentedControl label="Bookings" options={segments} value={listName} onChange={selectList} />

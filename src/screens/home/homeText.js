@@ -9,7 +9,7 @@ export const SEGMENT_LABELS = {
 export const EMPTY_LIST_STATES = {
   active: {
     icon: 'paw-outline',
-    title: 'Nothing under way',
+    title: 'Nothing in progress',
     message: 'Walks and stays show here once they start.',
   },
   requests: { icon: 'inbox-outline', title: 'No new requests', message: 'You’ve answered every request.' },
@@ -31,10 +31,10 @@ const IDLE_SUMMARIES = {
   provider: 'Care for pets on your own schedule.',
 };
 
-/** "You have 1 booking under way, 2 requests to answer and 20+ bookings coming up." */
+/** "You have 1 booking in progress, 2 requests to answer and 20+ bookings coming up." */
 export function summarizeLists({ active, requests, upcoming }, role) {
   const phrases = [
-    [active, 'booking', 'under way'],
+    [active, 'booking', 'in progress'],
     [requests, 'request', 'to answer'],
     [upcoming, 'booking', 'coming up'],
   ]

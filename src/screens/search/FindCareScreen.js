@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { normalizeCity } from '../../../functions/domain/city.js';
 import { isAvailableOnDates } from '../../../functions/domain/periodSelection.js';
 import { fetchProviders } from '../../api/providerSearch.js';
@@ -35,15 +35,22 @@ function FindCareScreen({ navigation }) {
   const result = usePagedQuery('providers', fetchProviders, { cityKey: normalizeCity(user.city), kind });
   const providers = result.data?.filter(({ id }) => id !== user.id);
 
-  // The tab stays mounted, so approvals, revocations and ratings are read again when it regains focus.
+  // The tab stays mounted, so it searches again when it regains focus, except on return from a profile.
   const { refresh } = result;
+  const isProfileOpenRef = useRef(false);
   useEffect(
-    () => navigation.addListener('focus', () => refresh({ cancelRefetch: false })),
+    () =>
+      navigation.addListener('focus', () => {
+        if (!isProfileOpenRef.current) refresh({ cancelRefetch: false });
+        isProfileOpenRef.current = false;
+      }),
     [navigation, refresh],
   );
 
-  const openProfile = (providerId) =>
+  function openProfile(providerId) {
+    isProfileOpenRef.current = true;
     navigation.navigate('ProviderProfile', { providerId, ...createCriteriaParams({ ...dates, petIds }) });
+  }
 
   return (
     <PagedList
