@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { ServicesContext } from '../../src/context/ServicesContext.js';
 import PromptHost from './PromptHost.js';
 import NotificationStrip from './tracking/NotificationStrip.js';
@@ -7,12 +8,18 @@ import SimulatorControls from './tracking/SimulatorControls.js';
 function BrowserShell({ services, children }) {
   return (
     <ServicesContext value={services}>
-      <NotificationStrip />
-      {children}
-      <SimulatorControls />
+      <View style={styles.column}>
+        <NotificationStrip />
+        {children}
+        <SimulatorControls />
+      </View>
       <PromptHost />
     </ServicesContext>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { flex: 1 },
+});
 
 export default BrowserShell;

@@ -9,6 +9,7 @@ import { createWalkStarter } from './walkStarter.js';
 
 // Switching location off or losing GPS produces no batch, so silence is found by polling.
 const POLL_INTERVAL_MS = 10_000;
+const FINAL_UPLOAD_TIMEOUT_MS = 10_000;
 
 /**
  * The owner of all tracking on this device. Every change runs under one mutex and ends by making the location
@@ -68,10 +69,16 @@ export function createTracking(services) {
     reconcileTracking();
   }
 
-  location.setBatchHandler(({ samples }) => {
+  async function handleBatch({ samples }) {
     incomingBatches.push(samples);
-    return reconcileTracking();
-  });
+    await reconcileTracking();
+    // The task is now stopped, so the headless runtime ends with this handler: its last chance to tell the owner.
+    if (registry.findWalk('active')?.getProblem() === 'interrupted' && connectivity.getState().isOnline) {
+      await registry.waitUntilDelivered(FINAL_UPLOAD_TIMEOUT_MS);
+    }
+  }
+
+  location.setBatchHandler(handleBatch);
   appState.subscribe((isActive) => isActive && reconcileTracking().then(registry.retryUploads));
   api.subscribeToAuthUser((user) => applyChange(() => registry.setUserId(user?.id ?? null)));
   connectivity.subscribe(({ isOnline }, previous) => {

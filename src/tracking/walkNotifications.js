@@ -13,7 +13,7 @@ const SILENCE_WARNING = {
 };
 
 const REMINDERS = [
-  { id: 'walk-booked-end', overrunMs: 0, title: 'The booked time is up' },
+  { id: 'walk-booked-end', overrunMs: 0, title: 'It’s the booked end time' },
   { id: 'walk-overrun', overrunMs: 4 * millisecondsInHour, title: 'This walk was due to end 4 hours ago' },
 ];
 

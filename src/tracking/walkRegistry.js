@@ -1,3 +1,4 @@
+import pTimeout from 'p-timeout';
 import { createStore } from 'zustand/vanilla';
 import { createErrorLogger } from './createErrorLogger.js';
 import { listStoredWalkIds, openStoredWalk } from './storedWalk.js';
@@ -60,8 +61,20 @@ export function createWalkRegistry({ applyChange, ...services }) {
     return connections.get(walk).requestUpload();
   }
 
+  function waitUntilDelivered(timeoutMs) {
+    let unsubscribe;
+    const delivery = new Promise((resolve) => {
+      const checkDelivery = ({ walks }) =>
+        walks.every(({ pendingSinceMs }) => pendingSinceMs === null) && resolve();
+      unsubscribe = store.subscribe(checkDelivery);
+      checkDelivery(store.getState());
+    });
+    return pTimeout(delivery, { milliseconds: timeoutMs, message: false }).finally(unsubscribe);
+  }
+
   return {
     store,
+    waitUntilDelivered,
     removeWalk,
     /** Opens the stored walks. One that cannot be read is left in storage and tried again on the next call. */
     async loadWalks() {

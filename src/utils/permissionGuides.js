@@ -34,7 +34,7 @@ const GUIDES = {
   notifications_off: {
     title: 'Turn on notifications',
     reason: 'Amblepaw only shares your location while a notification tells you so.',
-    android: ['Turn on “All Amblepaw notifications”.'],
+    android: ['Turn on “All Amblepaw notifications” and every category under it.'],
     ios: ['Tap Notifications.', 'Turn on “Allow Notifications”.'],
   },
 };

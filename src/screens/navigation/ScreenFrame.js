@@ -16,11 +16,13 @@ const TAB_EDGES = ['top', 'right'];
 function ScreenFrame({ navigation, route, options, isTab, children }) {
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
-  const canGoBack = !isTab && navigation.canGoBack();
+  const hasBackButton = !isTab && route.name !== 'Welcome';
+  // A link that was opened across sign-in has no screen below it.
+  const handleBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs'));
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>
       <SafeAreaView edges={isTab ? TAB_EDGES : undefined} style={styles.frame}>
-        <HeaderBar title={options.title} onBack={canGoBack ? navigation.goBack : undefined}>
+        <HeaderBar title={options.title} onBack={hasBackButton ? handleBack : undefined}>
           {options.headerRight?.()}
         </HeaderBar>
         {isFocused && <DeviceWalkBanner navigation={navigation} route={route} />}

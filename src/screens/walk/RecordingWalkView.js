@@ -1,24 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import Button from '../../components/common/Button.js';
+import ActiveWalkFigures from '../../components/walk/ActiveWalkFigures.js';
 import DeliveryStatus from '../../components/walk/DeliveryStatus.js';
 import EndWalkButton from '../../components/walk/EndWalkButton.js';
 import KeepAwake from '../../components/walk/KeepAwake.js';
 import MarkButtons from '../../components/walk/MarkButtons.js';
 import TrackingStatusChip from '../../components/walk/TrackingStatusChip.js';
-import WalkFigures from '../../components/walk/WalkFigures.js';
 import WalkLayout from '../../components/walk/WalkLayout.js';
-import WalkParty from '../../components/walk/WalkParty.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useServerNow } from '../../hooks/useServerNow.js';
 import { useWrite } from '../../hooks/useWrite.js';
-import { formatTime, formatTimer } from '../../utils/dateFormat.js';
-import { formatDistance } from '../../utils/distanceFormat.js';
 import { hasPermissionGuide } from '../../utils/permissionGuides.js';
-import ChatButton from '../chat/ChatButton.js';
 import BatteryTipDialog from './BatteryTipDialog.js';
 import PermissionStepsDialog from './PermissionStepsDialog.js';
+import WalkPartyRow from './WalkPartyRow.js';
 
 /** Active walk on the phone that records it. `booking` is missing until it has loaded. */
 function RecordingWalkView({ walk, booking }) {
@@ -36,11 +33,6 @@ function RecordingWalkView({ walk, booking }) {
 
   const { route, events, problem } = walk;
   const canResume = problem === 'interrupted' || hasPermissionGuide(problem);
-  const figures = [
-    { label: 'Distance', value: formatDistance(walk.distanceM) },
-    { label: 'Time', value: formatTimer(now - walk.startedAtMs) },
-    { label: 'Booked until', value: formatTime(new Date(walk.bookedEndMs), booking?.timeZone) },
-  ];
   const footer = (
     <>
       <MarkButtons events={events} onMark={mark.run} />
@@ -63,13 +55,14 @@ function RecordingWalkView({ walk, booking }) {
             onPress={resume.run}
           />
         )}
-        <WalkFigures figures={figures} />
+        <ActiveWalkFigures
+          period={{ start: walk.bookedStartMs, end: walk.bookedEndMs }}
+          startedAt={new Date(walk.startedAtMs)}
+          distanceM={walk.distanceM}
+          now={now}
+        />
         <DeliveryStatus walk={walk} isOnline={isOnline} now={now} />
-        {booking && (
-          <WalkParty name={booking.ownerName} pets={booking.pets}>
-            <ChatButton booking={booking} isCompact />
-          </WalkParty>
-        )}
+        {booking && <WalkPartyRow booking={booking} />}
       </WalkLayout>
       {isFocused && <KeepAwake />}
       {guidedProblem && <PermissionStepsDialog problem={guidedProblem} onChange={setGuidedProblem} />}

@@ -1,15 +1,14 @@
 import { endWalk } from '../../api/walkRecording.js';
 import AppText from '../../components/common/AppText.js';
+import ActiveWalkFigures from '../../components/walk/ActiveWalkFigures.js';
 import EndWalkButton from '../../components/walk/EndWalkButton.js';
-import WalkFigures from '../../components/walk/WalkFigures.js';
 import WalkLayout from '../../components/walk/WalkLayout.js';
 import WalkStatusChip from '../../components/walk/WalkStatusChip.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useLiveRoute } from '../../hooks/useLiveRoute.js';
 import { useServerNow } from '../../hooks/useServerNow.js';
 import { useWrite } from '../../hooks/useWrite.js';
-import { formatTime, formatTimer } from '../../utils/dateFormat.js';
-import { formatDistance } from '../../utils/distanceFormat.js';
+import { formatTime } from '../../utils/dateFormat.js';
 
 /** Active walk on a device of the provider that does not record it, and can only end it. */
 function RemoteWalkView({ booking }) {
@@ -17,14 +16,7 @@ function RemoteWalkView({ booking }) {
   const now = useServerNow();
   const { route } = useLiveRoute(booking.id);
   const end = useWrite(() => endWalk(backend, { bookingId: booking.id }));
-  const figures = [
-    { label: 'Distance', value: formatDistance(route.distanceM) },
-    { label: 'Time', value: formatTimer(now - booking.startedAt) },
-    { label: 'Booked until', value: formatTime(booking.end, booking.timeZone) },
-  ];
-  const detail = route.lastReceivedAt
-    ? `Its last update came at ${formatTime(route.lastReceivedAt, booking.timeZone)}`
-    : null;
+  const detail = route.lastReceivedAt ? `Its last update came at ${formatTime(route.lastReceivedAt)}` : null;
 
   return (
     <WalkLayout
@@ -34,7 +26,12 @@ function RemoteWalkView({ booking }) {
       }
       footer={<EndWalkButton isLoading={end.isPending} onPress={end.run} />}
     >
-      <WalkFigures figures={figures} />
+      <ActiveWalkFigures
+        period={booking}
+        startedAt={booking.startedAt}
+        distanceM={route.distanceM}
+        now={now}
+      />
       <AppText variant="detail" color="textSecondary">
         Only the phone that started this walk records it. If you can’t use that phone, end the walk here. Any
         route it still holds is added when it’s next online.

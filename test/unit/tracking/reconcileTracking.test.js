@@ -134,9 +134,9 @@ describe('notifications', () => {
   test('reminders come at the booked end and 4 h after it, and the walk stays active', async () => {
     const phone = await createWalkingPhone();
     await advanceTime(30 * 60_000 - 1);
-    expect(listShownTitles(phone)).not.toContain('The booked time is up');
+    expect(listShownTitles(phone)).not.toContain('It’s the booked end time');
     await advanceTime(1);
-    expect(listShownTitles(phone)).toContain('The booked time is up');
+    expect(listShownTitles(phone)).toContain('It’s the booked end time');
     await advanceTime(4 * 3_600_000 - 1);
     expect(listShownTitles(phone)).not.toContain('This walk was due to end 4 hours ago');
     await advanceTime(1);
