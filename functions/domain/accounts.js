@@ -1,5 +1,7 @@
 /** Replaces a deleted user's name on the bookings and reviews that remain. */
 export const DELETED_USER_NAME = 'Deleted user';
 
+export const DELETION_TIMEOUT_SECONDS = 300;
+
 /** `user` is a users document, or null if there is none. */
 export const isActiveUser = (user) => Boolean(user) && !user.deletionStartedAt;

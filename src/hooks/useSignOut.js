@@ -1,17 +1,14 @@
-import { signOutUser } from '../api/auth.js';
+import { DomainError } from '../../functions/domain/errors.js';
+import { endSession } from '../context/endSession.js';
 import { useServices } from '../context/ServicesContext.js';
-import { useSessionStore } from '../context/sessionStore.js';
-import { getUserKeyPrefix } from '../utils/storageKeys.js';
 import { useWrite } from './useWrite.js';
 
-/** Signs out and removes the user's data from the device. */
+/** Signs out, unless this device holds a walk that is running or not yet uploaded. */
 export function useSignOut() {
-  const { backend, googleSignIn, storage } = useServices();
+  const services = useServices();
   return useWrite(async () => {
-    const keyPrefix = getUserKeyPrefix(useSessionStore.getState().authUser.id);
-    const userKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-    await Promise.all(userKeys.map((key) => storage.removeItem(key)));
-    await googleSignIn.signOut();
-    await signOutUser(backend);
+    const errorCode = await services.tracking.getSignOutBlocker();
+    if (errorCode) throw new DomainError(errorCode, `Sign-out is refused with blocker=${errorCode}`);
+    await endSession(services);
   });
 }

@@ -1,17 +1,19 @@
 import { useEffect, useRef } from 'react';
 import BottomBar from '../../components/navigation/BottomBar.js';
-import RoleToggle from '../../components/navigation/RoleToggle.js';
 import Sidebar from '../../components/navigation/Sidebar.js';
 import { useActiveRole } from '../../hooks/useActiveRole.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
+import { useUnreadCounts } from '../../hooks/useUnreadMessages.js';
 import { TAB_ROUTES } from '../routes.js';
+import ActiveRoleToggle from './ActiveRoleToggle.js';
 
 const listRoleTabs = (role) => TAB_ROUTES.filter(({ roles }) => roles.includes(role));
 
 /** Shows the tabs of the active role, and keeps that role and the focused tab consistent. */
 function RoleTabBar({ state, navigation }) {
   const isWide = useIsWide();
-  const { roles, activeRole, setActiveRole } = useActiveRole();
+  const { activeRole, setActiveRole } = useActiveRole();
+  const unreadCounts = useUnreadCounts();
   const focusedTab = TAB_ROUTES.find(({ name }) => name === state.routes[state.index].name);
   const previousTabRef = useRef(null);
 
@@ -26,21 +28,17 @@ function RoleTabBar({ state, navigation }) {
 
   const items = listRoleTabs(activeRole).map(({ name, title, label = title, icon }) => {
     const isSelected = name === focusedTab.name;
+    const count = name === 'Inbox' ? unreadCounts.owner + unreadCounts.provider : 0;
     const touchableProps = {
       role: 'tab',
+      'aria-label': count > 0 ? `${label}, ${count} unread` : label,
       'aria-selected': isSelected,
       onPress: () => navigation.navigate(name),
     };
-    return { key: name, label, icon, isSelected, touchableProps };
+    return { key: name, label, icon, count, isSelected, touchableProps };
   });
 
-  if (!isWide) return <BottomBar items={items} />;
-  return (
-    <Sidebar
-      items={items}
-      roleToggle={<RoleToggle roles={roles} activeRole={activeRole} onChange={setActiveRole} />}
-    />
-  );
+  return isWide ? <Sidebar items={items} roleToggle={<ActiveRoleToggle />} /> : <BottomBar items={items} />;
 }
 
 export default RoleTabBar;

@@ -5,9 +5,12 @@ import { Portal } from 'react-native-paper';
 import AsyncContent from '../../components/common/AsyncContent.js';
 import { CurrentUserContext } from '../../context/CurrentUserContext.js';
 import { useSession } from '../../hooks/useSession.js';
+import { useHasDeletionStarted } from '../../hooks/useHasDeletionStarted.js';
 import { colors } from '../../styles/theme.js';
+import FinishDeletionScreen from '../account/FinishDeletionScreen.js';
 import SignInScreen from '../account/SignInScreen.js';
 import WelcomeScreen from '../account/WelcomeScreen.js';
+import ChatProvider from '../chat/ChatProvider.js';
 import { STACK_ROUTES } from '../routes.js';
 import { linking } from './linking.js';
 import MainTabs from './MainTabs.js';
@@ -26,13 +29,23 @@ const renderFrame = (props) => <ScreenFrame {...props} />;
 // A screen instance shows one document for its whole life.
 const getScreenId = ({ params = {} }) => params.bookingId ?? params.providerId ?? params.petId;
 
-function renderScreens(session) {
+function renderScreens(session, hasDeletionStarted) {
   const { authUser, user } = session.data ?? {};
   if (!authUser) {
     return (
       <Stack.Screen name="SignIn">
         {() => <AsyncContent result={session}>{() => <SignInScreen />}</AsyncContent>}
       </Stack.Screen>
+    );
+  }
+  if (hasDeletionStarted) {
+    return (
+      <Stack.Screen
+        name="FinishDeletion"
+        component={FinishDeletionScreen}
+        layout={renderFrame}
+        options={{ title: 'Delete account' }}
+      />
     );
   }
   if (!user) {
@@ -66,20 +79,24 @@ function renderScreens(session) {
 
 function RootNavigator() {
   const session = useSession();
+  const hasDeletionStarted = useHasDeletionStarted(session.data);
   // The container mounts when the first session is known and then stays, to keep a link across sign-in.
   const [hasStarted, setHasStarted] = useState(false);
   if (session.data && !hasStarted) setHasStarted(true);
   if (!hasStarted) return <AsyncContent result={{ ...session, data: undefined }} />;
 
+  const user = session.data?.user;
   return (
-    <CurrentUserContext value={session.data?.user}>
-      <Portal.Host>
-        <NavigationContainer linking={linking} theme={NAVIGATION_THEME} documentTitle={DOCUMENT_TITLE}>
-          <Stack.Navigator screenOptions={SCREEN_OPTIONS} UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
-            {renderScreens(session)}
-          </Stack.Navigator>
-        </NavigationContainer>
-      </Portal.Host>
+    <CurrentUserContext value={user}>
+      <ChatProvider userId={user?.id ?? null}>
+        <Portal.Host>
+          <NavigationContainer linking={linking} theme={NAVIGATION_THEME} documentTitle={DOCUMENT_TITLE}>
+            <Stack.Navigator screenOptions={SCREEN_OPTIONS} UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
+              {renderScreens(session, hasDeletionStarted)}
+            </Stack.Navigator>
+          </NavigationContainer>
+        </Portal.Host>
+      </ChatProvider>
     </CurrentUserContext>
   );
 }

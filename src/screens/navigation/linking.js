@@ -12,6 +12,7 @@ export const linking = {
       ...mapPaths(STACK_ROUTES),
       SignIn: 'sign-in',
       Welcome: 'welcome',
+      FinishDeletion: 'finish-deletion',
     },
   },
 };

@@ -7,14 +7,14 @@ import Button from '../../components/common/Button.js';
 import Card from '../../components/common/Card.js';
 import ReviewRow from '../../components/reviews/ReviewRow.js';
 import { useCurrentUser } from '../../context/CurrentUserContext.js';
-import { useNow } from '../../hooks/useNow.js';
+import { useServerNow } from '../../hooks/useServerNow.js';
 import { useSubscription } from '../../hooks/useSubscription.js';
 
 /** Shows the review of a completed booking, or the owner's way to write it. Otherwise renders nothing. */
 function BookingReviewSection({ booking }) {
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const now = useNow(millisecondsInMinute);
+  const now = useServerNow(millisecondsInMinute);
   const params = { bookingId: booking.id };
   const { data: review } = useSubscription(subscribeToReview, booking.status === 'completed' ? params : null);
 

@@ -1,0 +1,24 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { subscribeToMessages } from '../api/messages.js';
+import { useChatContext } from '../context/ChatContext.js';
+import { mergeMessages } from '../utils/mergeMessages.js';
+import { usePagedSubscription } from './usePagedSubscription.js';
+
+const PAGE_SIZE = 40;
+
+/** Returns a paged result whose `data` is the chat's stored and unsent messages, oldest first. */
+export function useChatMessages(bookingId) {
+  const result = usePagedSubscription(subscribeToMessages, { bookingId }, PAGE_SIZE);
+  const entries = useStore(useChatContext().outbox.store, (state) => state.entries);
+  const data = useMemo(
+    () =>
+      result.data &&
+      mergeMessages(
+        result.data,
+        entries.filter((entry) => entry.bookingId === bookingId),
+      ),
+    [bookingId, entries, result.data],
+  );
+  return { ...result, data };
+}

@@ -1,0 +1,36 @@
+import { useLinkTo } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { getChatPath } from '../../functions/domain/links.js';
+import { updateUser } from '../api/users.js';
+import { useCurrentUser } from '../context/CurrentUserContext.js';
+import { useServices } from '../context/ServicesContext.js';
+
+// The next launch registers again.
+const logRegistrationError = (error) => console.warn('Push registration failed', error.code);
+
+function isFocusedChatLink(stackNavigation, link) {
+  const { routes, index } = stackNavigation.getState();
+  return routes[index].name === 'Chat' && link === getChatPath(routes[index].params.bookingId);
+}
+
+/** Registers for pushes, shows each unless its chat is on screen, and opens the link of a tapped notification. */
+export function usePushNotifications(stackNavigation) {
+  const { appState, backend, localNotifications, push } = useServices();
+  const { id: userId, notificationsEnabled, pushToken } = useCurrentUser();
+  const openLink = useLinkTo();
+
+  useEffect(() => localNotifications.subscribeToTaps(openLink), [localNotifications, openLink]);
+
+  useEffect(() => {
+    if (!notificationsEnabled) return undefined;
+    return push.onMessage(({ link }) => !(appState.isActive() && isFocusedChatLink(stackNavigation, link)));
+  }, [appState, notificationsEnabled, push, stackNavigation]);
+
+  useEffect(() => {
+    if (!notificationsEnabled || pushToken) return;
+    push
+      .register()
+      .then((token) => updateUser(backend, userId, { pushToken: token }))
+      .catch(logRegistrationError);
+  }, [backend, notificationsEnabled, push, pushToken, userId]);
+}
