@@ -28,17 +28,24 @@ function getLoopOffset(distanceM) {
   return LOOP[legIndex].map((value, axis) => value + (LOOP[legIndex + 1][axis] - value) * fraction);
 }
 
+const offsetPosition = ({ lat, lng }, [eastM, northM]) => ({
+  lat: lat + northM / METERS_PER_DEGREE,
+  lng: wrapLongitude(lng + eastM / (METERS_PER_DEGREE * Math.cos(convertToRadians(lat)))),
+});
+
+/** Returns the `{ lat, lng }` position `distanceM` along a loop that starts and ends at `origin`. */
+export const getLoopPosition = (distanceM, origin = DEFAULT_ORIGIN) =>
+  offsetPosition(origin, getLoopOffset(distanceM));
+
 /** Returns point `seq` of a walk around a loop that takes about half an hour. */
 export function createSamplePoint(seq, { startedAt, origin = DEFAULT_ORIGIN }) {
   const stepCount =
     Math.floor(seq / CYCLE_POINT_COUNT) * MOVING_POINT_COUNT +
     Math.min(seq % CYCLE_POINT_COUNT, MOVING_POINT_COUNT);
-  const [eastM, northM] = getLoopOffset((stepCount * LOOP_LENGTH_M) / LOOP_STEP_COUNT);
-  const metersPerLngDegree = METERS_PER_DEGREE * Math.cos(convertToRadians(origin.lat));
+  const position = getLoopPosition((stepCount * LOOP_LENGTH_M) / LOOP_STEP_COUNT, origin);
   return {
     seq,
-    lat: origin.lat + (northM + 0.7 * Math.sin(stepCount / 1.7)) / METERS_PER_DEGREE,
-    lng: wrapLongitude(origin.lng + (eastM + 0.7 * Math.sin(stepCount / 2.3)) / metersPerLngDegree),
+    ...offsetPosition(position, [0.7 * Math.sin(stepCount / 2.3), 0.7 * Math.sin(stepCount / 1.7)]),
     accuracyM: Math.round(11 + 4 * Math.sin(seq / 9)),
     recordedAt: new Date(startedAt.getTime() + seq * POINT_INTERVAL_MS),
   };

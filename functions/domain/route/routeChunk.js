@@ -40,3 +40,7 @@ export function createChunk(id, vertices) {
   const segments = lines.filter((line) => line.length > 1);
   return { id, vertices, segments, gaps, bounds: vertices.map(getVertexBounds).reduce(mergeBounds) };
 }
+
+/** Whether two chunks draw the same line. A route only grows, so their ends decide. */
+export const isSameChunk = (left, right) =>
+  left.vertices[0] === right.vertices[0] && left.vertices.at(-1) === right.vertices.at(-1);

@@ -1,7 +1,7 @@
 import { LineLayer, ShapeSource } from '@rnmapbox/maps';
 import { memo } from 'react';
+import { isSameChunk } from '../../../functions/domain/route/routeChunk.js';
 import { BACKDROP_OPACITY, GAP_DASHES, LINE_WIDTHS } from '../../components/walk/map/mapStyle.js';
-import { isSameChunk } from '../../components/walk/map/useRouteScene.js';
 import { colors, mapColors } from '../../styles/theme.js';
 import { createChunkShape } from './geoJson.js';
 
@@ -38,4 +38,4 @@ function MapboxChunk({ chunk, variant }) {
   );
 }
 
-export default memo(MapboxChunk, isSameChunk);
+export default memo(MapboxChunk, (previous, next) => isSameChunk(previous.chunk, next.chunk));

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Path } from 'react-native-svg';
+import { isSameChunk } from '../../../../functions/domain/route/routeChunk.js';
 import { getWorldSize, projectPosition } from '../../../utils/mapCamera.js';
-import { isSameChunk } from './useRouteScene.js';
 
 /** Paths are in pixels from the route's origin at this zoom, so a camera change only alters a transform. */
 export const PATH_ZOOM = 17;
@@ -25,4 +25,4 @@ function SvgChunkPath({ chunk, lineKind, origin, testID }) {
   );
 }
 
-export default memo(SvgChunkPath, isSameChunk);
+export default memo(SvgChunkPath, (previous, next) => isSameChunk(previous.chunk, next.chunk));

@@ -1,34 +1,12 @@
 import { useMemo } from 'react';
 import { wrapLongitude } from '../../../../functions/domain/geo.js';
-import { locateOnRoute } from '../../../../functions/domain/route/locateOnRoute.js';
-import { createChunk } from '../../../../functions/domain/route/routeChunk.js';
+import { clipRoute } from '../../../../functions/domain/route/clipRoute.js';
 import { listMarks } from '../../../../functions/domain/route/walkEvents.js';
 import { useTween } from '../../../hooks/useTween.js';
 import { MOVE_DURATION_MS } from './mapStyle.js';
 
 // The position covers a mark that was just made, so its pin shows the mark for this long.
 const RECENT_MARK_MS = 45_000;
-
-/** Whether two sets of `{ chunk }` props draw the same line. A route only grows, so the ends decide. */
-export const isSameChunk = ({ chunk: left }, { chunk: right }) =>
-  left.vertices[0] === right.vertices[0] && left.vertices.at(-1) === right.vertices.at(-1);
-
-// Only the `head` chunk, from the last vertex passed to the position, changes on every frame.
-function clipRoute(route, timeMs) {
-  const location = locateOnRoute(route, timeMs);
-  if (!location) return { chunks: [], position: null };
-  const { chunkIndex, vertexIndex, position } = location;
-  const vertices = route.chunks[chunkIndex].vertices.slice(0, vertexIndex + 1);
-  const lastVertex = vertices.at(-1);
-  const head = createChunk(
-    'head',
-    position.timeMs > lastVertex.timeMs ? [lastVertex, position] : [lastVertex],
-  );
-  return {
-    chunks: [...route.chunks.slice(0, chunkIndex), createChunk(chunkIndex, vertices), head],
-    position,
-  };
-}
 
 function listMarkMarkers({ firstVertex }, events) {
   return listMarks(events)
