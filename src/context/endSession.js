@@ -8,13 +8,15 @@ async function removeUserStorage(storage, userId) {
   await storage.multiRemove(keys.filter((key) => key.startsWith(getUserKeyPrefix(userId))));
 }
 
-/** Signs out, then removes the user's data from the device, so that no screen is left to write it again. */
-export async function endSession({ backend, draftPhotoStore, googleSignIn, localNotifications, storage }) {
-  const { authUser } = useSessionStore.getState();
-  if (!authUser) return;
+/** Signs `userId` out, if they are still signed in, and removes their data from the device. */
+export async function endSession(
+  { backend, draftPhotoStore, googleSignIn, localNotifications, storage },
+  userId,
+) {
+  if (useSessionStore.getState().authUser?.id !== userId) return;
   await signOutUser(backend);
   await Promise.all([
-    removeUserStorage(storage, authUser.id),
+    removeUserStorage(storage, userId),
     draftPhotoStore.deletePhotos(),
     googleSignIn.signOut(),
     localNotifications.cancelAll(),

@@ -11,14 +11,11 @@ const PAGE_SIZE = 40;
 export function useChatMessages(bookingId) {
   const result = usePagedSubscription(subscribeToMessages, { bookingId }, PAGE_SIZE);
   const entries = useStore(useChatContext().outbox.store, (state) => state.entries);
-  const data = useMemo(
-    () =>
-      result.data &&
-      mergeMessages(
-        result.data,
-        entries.filter((entry) => entry.bookingId === bookingId),
-      ),
-    [bookingId, entries, result.data],
-  );
+  const data = useMemo(() => {
+    const unsentEntries = entries.filter((entry) => entry.bookingId === bookingId);
+    // What the user has written stays visible even if the history cannot load.
+    const isAvailable = result.data || (result.error && unsentEntries.length > 0);
+    return isAvailable ? mergeMessages(result.data ?? [], unsentEntries) : undefined;
+  }, [bookingId, entries, result.data, result.error]);
   return { ...result, data };
 }

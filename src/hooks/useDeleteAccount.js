@@ -2,6 +2,7 @@ import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { deleteAccount } from '../api/users.js';
 import { endSession } from '../context/endSession.js';
 import { useServices } from '../context/ServicesContext.js';
+import { useSessionStore } from '../context/sessionStore.js';
 import { showToast } from '../utils/toasts.js';
 import { useWrite } from './useWrite.js';
 
@@ -17,8 +18,9 @@ export function useDeleteAccount() {
     mutationKey,
     networkMode: 'always',
     async mutationFn(acknowledgedEarningsMinor = 0) {
+      const userId = useSessionStore.getState().authUser.id;
       await deleteAccount(services.backend, { acknowledgedEarningsMinor });
-      await endSession(services);
+      await endSession(services, userId);
       showToast('Your account has been deleted.');
     },
   });

@@ -120,6 +120,7 @@ test('a long chat opens at its end and pages back, and notifies only while it is
   const owner = await seedProvider(server, { displayName: 'Maximiliana Featherstonehaugh' });
   const { booking, provider } = await seedBooking(server, { owner });
   const chatPath = `/bookings/${booking.id}/chat`;
+  // Anonymized messages fill the history without being counted as unread.
   const batch = server.db.batch();
   for (let index = 0; index < 50; index++) {
     batch.set(server.db.doc(`bookings/${booking.id}/messages/m${index}`), {
@@ -159,6 +160,7 @@ test('a long chat opens at its end and pages back, and notifies only while it is
     await page.mouse.wheel(0, -1500);
     await expect(getBubble(page, 'Message 0')).toBeInViewport({ timeout: 250 });
   }).toPass();
-  await sendMessage(page, 'Back to the end');
+  await getInput(page).fill('Back to the end');
+  await getInput(page).press('Enter');
   await expect(getBubble(page, 'Back to the end')).toBeInViewport();
 });

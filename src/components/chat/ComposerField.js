@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, sizes, spacing, typography } from '../../styles/theme.js';
 import Field, { getInputStyle } from '../common/Field.js';
@@ -8,9 +7,16 @@ const MAX_HEIGHT = 132;
 
 /** A pill input that grows with its text, and the send button. */
 function ComposerField({ ref, value, error, placeholder, isDisabled, onChange, onSend }) {
-  const [contentHeight, setContentHeight] = useState(0);
   const canSend = !isDisabled && value.trim() !== '';
-  const minHeight = Math.max(sizes.touchTarget, value ? Math.min(contentHeight, MAX_HEIGHT) : 0);
+
+  // A touch keyboard reports no `shiftKey`, so its Enter key inserts a line break.
+  function handleKeyPress(event) {
+    const { key, shiftKey, isComposing } = event.nativeEvent;
+    if (key !== 'Enter' || shiftKey !== false || isComposing) return;
+    event.preventDefault();
+    if (canSend) onSend();
+  }
+
   return (
     <Field error={value ? error : undefined}>
       <View style={styles.row}>
@@ -24,13 +30,8 @@ function ComposerField({ ref, value, error, placeholder, isDisabled, onChange, o
           placeholder={placeholder}
           placeholderTextColor={colors.textSecondary}
           onChangeText={onChange}
-          onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
-          style={[
-            getInputStyle(value && error),
-            styles.input,
-            { height: minHeight },
-            isDisabled && styles.inactive,
-          ]}
+          onKeyPress={handleKeyPress}
+          style={[getInputStyle(value && error), styles.input, isDisabled && styles.inactive]}
         />
         <IconButton
           icon="send"
@@ -50,6 +51,9 @@ const styles = StyleSheet.create({
   input: {
     ...typography.body,
     flex: 1,
+    minHeight: sizes.touchTarget,
+    maxHeight: MAX_HEIGHT,
+    fieldSizing: 'content',
     paddingHorizontal: spacing.medium,
     paddingVertical: 10,
     borderRadius: sizes.touchTarget / 2,

@@ -5,6 +5,7 @@ import ScrollScreen from '../../components/common/ScrollScreen.js';
 import { useCurrentUser } from '../../context/CurrentUserContext.js';
 import { endSession } from '../../context/endSession.js';
 import { useServices } from '../../context/ServicesContext.js';
+import { useSessionStore } from '../../context/sessionStore.js';
 import { useDeleteAccount } from '../../hooks/useDeleteAccount.js';
 import { useSignOut } from '../../hooks/useSignOut.js';
 import { showErrorToast } from '../../utils/toasts.js';
@@ -18,6 +19,7 @@ const INTERRUPTED_TEXT = {
 /** The only screen of an account whose deletion has started. */
 function FinishDeletionScreen() {
   const services = useServices();
+  const userId = useSessionStore((state) => state.authUser?.id);
   const isDeleted = useCurrentUser() === null;
   const deletion = useDeleteAccount();
   const signOut = useSignOut();
@@ -25,8 +27,8 @@ function FinishDeletionScreen() {
 
   // The deletion may also be finished by another device or by the server.
   useEffect(() => {
-    if (isDeleted) endSession(services).catch(showErrorToast);
-  }, [isDeleted, services]);
+    if (isDeleted && userId) endSession(services, userId).catch(showErrorToast);
+  }, [isDeleted, services, userId]);
 
   const footer = (
     <>
