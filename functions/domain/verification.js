@@ -42,9 +42,12 @@ export const hasRetainedImages = ({ status, imagesExpireAt }, now) =>
 
 /** Returns the names of the photos that the submission after `previous`, which may be null, can keep. */
 export function listReusablePhotos(previous, now) {
-  if (!previous || !hasRetainedImages(previous, now)) return [];
+  if (!previous) return [];
   const rejectedParts = listRejectedParts(previous);
-  return PHOTO_NAMES.filter(
+  // An approved public photo is on the profile, so it outlives the identity images.
+  const isStored = (photoName) =>
+    hasRetainedImages(previous, now) || (photoName === 'publicPhoto' && previous.status === 'approved');
+  return PHOTO_NAMES.filter(isStored).filter(
     (photoName) => previous[SUBMISSION_PHOTOS[photoName].urlField] && !rejectedParts.includes(photoName),
   );
 }

@@ -7,7 +7,7 @@ export async function getLatestSubmission({ db }, providerId, transaction) {
     db
       .collection('verificationSubmissions')
       .where('providerId', '==', providerId)
-      .orderBy('submittedAt', 'desc')
+      .orderBy('attemptNumber', 'desc')
       .limit(1),
     transaction,
   );

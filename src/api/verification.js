@@ -11,7 +11,7 @@ const createAttemptsQuery = (firestore, providerId) =>
   query(
     collection(firestore, 'verificationSubmissions'),
     where('providerId', '==', providerId),
-    orderBy('submittedAt', 'desc'),
+    orderBy('attemptNumber', 'desc'),
   );
 
 /** Emits an array of the provider's latest submission, or an empty one. */
@@ -51,9 +51,20 @@ export function subscribeToDecidedSubmissions({ firestore }, { namePrefix, itemL
 }
 
 async function fetchAttempts({ firestore }, providerId) {
-  const { items } = await fetchPage(createAttemptsQuery(firestore, providerId), null, ATTEMPT_LIMIT);
+  // Revocations are read separately, so that many later attempts cannot push one out of view.
+  const revocationsQuery = query(
+    collection(firestore, 'verificationSubmissions'),
+    where('providerId', '==', providerId),
+    where('status', '==', 'revoked'),
+  );
+  const pages = await Promise.all(
+    [createAttemptsQuery(firestore, providerId), revocationsQuery].map((target) =>
+      fetchPage(target, null, ATTEMPT_LIMIT),
+    ),
+  );
+  const attemptsById = new Map(pages.flatMap(({ items }) => items).map((attempt) => [attempt.id, attempt]));
   return Promise.all(
-    items
+    [...attemptsById.values()]
       .filter(({ status }) => status !== 'pending')
       .map(async (attempt) => ({
         ...attempt,

@@ -25,7 +25,8 @@ export function useLatestSubmission() {
   const userId = useCurrentUser().id;
   const result = useSubscription(subscribeToLatestSubmission, { providerId: userId });
   const submission = result.data?.[0] ?? null;
-  const draftId = submission?.id ?? userId;
+  // The status is part of the id because a revocation changes which photos a draft may keep.
+  const draftId = submission ? `${submission.id}-${submission.status}` : userId;
   const isConfirmed = Boolean(result.data) && !result.isFromCache;
 
   useEffect(() => {

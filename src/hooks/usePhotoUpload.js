@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { IMAGE_PURPOSES } from '../../functions/domain/images.js';
 import { uploadImage } from '../api/images.js';
 import { useServices } from '../context/ServicesContext.js';
 import { useWrite } from './useWrite.js';
@@ -21,8 +20,7 @@ export function usePhotoUpload({ purpose, cameraType = 'back', onPicked, onUploa
 
   const selection = useWrite(async (source) => {
     setPickError(null);
-    const { maxSidePx } = IMAGE_PURPOSES[purpose];
-    const dataUri = await photoPicker.pickPhoto({ source, cameraType, maxSidePx }).catch(setPickError);
+    const dataUri = await photoPicker.pickPhoto({ source, cameraType, purpose }).catch(setPickError);
     if (!dataUri) return;
     await onPicked(dataUri);
     await transfer.run(dataUri);

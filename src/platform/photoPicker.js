@@ -4,13 +4,14 @@ import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { DomainError } from '../../functions/domain/errors.js';
 import { assertCompleteImage, assertPixelLimit } from '../../functions/domain/imageFile.js';
+import { IMAGE_PURPOSES } from '../../functions/domain/images.js';
 
 /**
  * @typedef {object} PhotoPicker
- * @property {(request: { source: 'camera' | 'library', cameraType: 'front' | 'back', maxSidePx: number })
- *   => Promise<string | null>} pickPhoto Resolves to a data URI of the upright, resized photo, or to null if
- *   the user cancels, and leaves no file behind. Rejects with `camera-denied`, `camera-unavailable` or one of
- *   the `image-` codes.
+ * @property {(request: { source: 'camera' | 'library', cameraType: 'front' | 'back',
+ *   purpose: 'identity' | 'public' }) => Promise<string | null>} pickPhoto Resolves to a data URI of the
+ *   upright photo, resized for `purpose`, or to null if the user cancels. It leaves no file behind. Rejects
+ *   with `camera-denied`, `camera-unavailable` or one of the `image-` codes.
  * @property {() => Promise<void>} openSettings Opens the system page on which the camera can be allowed.
  */
 
@@ -72,7 +73,7 @@ export function createPhotoPicker(openFile) {
   }
 
   return {
-    async pickPhoto({ source, cameraType, maxSidePx }) {
+    async pickPhoto({ source, cameraType, purpose }) {
       const { canceled, assets } = await (source === 'camera'
         ? launchCamera(cameraType)
         : ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS).catch(throwUnreadableError));
@@ -81,7 +82,7 @@ export function createPhotoPicker(openFile) {
       if (assets[0].type !== 'image') {
         throw new DomainError('image-unreadable', `The picked file has type=${assets[0].type}`);
       }
-      return convertToDataUri(assets[0], maxSidePx);
+      return convertToDataUri(assets[0], IMAGE_PURPOSES[purpose].maxSidePx);
     },
     openSettings: () => Linking.openSettings(),
   };

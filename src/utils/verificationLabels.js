@@ -1,3 +1,6 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { formatDuration } from './dateFormat.js';
+
 export const PHOTO_LABELS = { idImage: 'Front of ID', selfie: 'Selfie', publicPhoto: 'Public photo' };
 
 export const QUALITY_FLAG_LABELS = {
@@ -10,11 +13,17 @@ export const QUALITY_FLAG_LABELS = {
 export const formatQualityFlags = (qualityFlags) =>
   qualityFlags.map((flag) => QUALITY_FLAG_LABELS[flag].adjective).join(' and ');
 
+export const formatAttempt = ({ attemptNumber }) =>
+  attemptNumber === 1 ? 'First attempt' : `Attempt ${attemptNumber}`;
+
+export const formatWaitingTime = ({ submittedAt }, now) =>
+  now - submittedAt < millisecondsInMinute ? 'Just arrived' : `Waiting ${formatDuration(now - submittedAt)}`;
+
 export const CHECKLIST_LABELS = {
-  idGenuine: 'The ID is government-issued, unaltered and valid',
-  faceMatches: 'The selfie shows the person on the ID',
-  detailsMatch: 'The name and dates match the ID',
-  publicProfileMatches: 'The public name and photo fit this person',
+  idGenuine: 'ID is genuine and unexpired',
+  faceMatches: 'Selfie matches the ID',
+  detailsMatch: 'Name and dates match the ID',
+  publicProfileMatches: 'Public name and photo are theirs',
 };
 
 /** Verifiers choose by `name`; the provider reads `explanation` and `advice`. */

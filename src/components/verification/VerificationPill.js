@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import Pill from '../common/Pill.js';
 
 const STATUS_PILLS = {
@@ -11,7 +12,11 @@ const STATUS_PILLS = {
 
 /** `status` is a profile's `verification` or a submission's `status`. */
 function VerificationPill({ status }) {
-  return <Pill {...STATUS_PILLS[status]} />;
+  return <Pill {...STATUS_PILLS[status]} style={styles.pill} />;
 }
+
+const styles = StyleSheet.create({
+  pill: { alignSelf: 'center' },
+});
 
 export default VerificationPill;
