@@ -1,7 +1,7 @@
 import { chooseItem, createRandom, createSvg, drawBackdrop } from './svg.js';
 
 const SKIN_COLORS = ['#F6D3B8', '#EDBF98', '#CF9668', '#B27A4E', '#835435'];
-const HAIR_COLORS = ['#25201F', '#4A3222', '#8A4B26', '#D2A857'];
+const HAIR_COLORS = ['#25201F', '#4A3222', '#D2A857'];
 const SHIRT_COLORS = ['#3F7486', '#B5533C', '#516C61', '#D59A35', '#54568C'];
 
 const HAIR_STYLES = {
@@ -43,14 +43,14 @@ const SAMPLE_LOOKS = {
     hasBeard: true,
   },
   Hana: { skin: SKIN_COLORS[1], hair: HAIR_COLORS[0], style: 'bob', shirt: SHIRT_COLORS[2] },
-  Theo: { skin: SKIN_COLORS[0], hair: HAIR_COLORS[3], style: 'swept', shirt: SHIRT_COLORS[4] },
+  Theo: { skin: SKIN_COLORS[0], hair: HAIR_COLORS[2], style: 'swept', shirt: SHIRT_COLORS[4] },
 };
 
 function getLook(name) {
   const getRandom = createRandom(name);
   return {
     skin: chooseItem(SKIN_COLORS, getRandom),
-    hair: chooseItem(HAIR_COLORS, getRandom),
+    hair: chooseItem(HAIR_COLORS.slice(0, 2), getRandom),
     style: chooseItem(Object.keys(HAIR_STYLES), getRandom),
     shirt: chooseItem(SHIRT_COLORS, getRandom),
     ...SAMPLE_LOOKS[name.split(' ')[0]],

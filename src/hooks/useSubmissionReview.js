@@ -1,9 +1,11 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { Image } from 'expo-image';
+import { useEffect, useState } from 'react';
 import { PAGE_SIZE } from '../api/requests.js';
 import { fetchEvidence, subscribeToPendingSubmissions, subscribeToSubmission } from '../api/verification.js';
 import { useCurrentUser } from '../context/CurrentUserContext.js';
 import { useServices } from '../context/ServicesContext.js';
+import { usePhotoUri } from './usePhotoUri.js';
 import { useSubscription } from './useSubscription.js';
 
 const MAX_LINK_REFRESH_COUNT = 2;
@@ -41,9 +43,13 @@ export function useSubmissionReview(submissionId) {
   const current = live.data === undefined ? queue.find(({ id }) => id === submissionId) : live.data;
   if (current?.status === 'pending' && !isFollowingQueue) setIsFollowingQueue(true);
 
-  const nextSubmissionId = current && findNextSubmission(queue, current, verifierId)?.id;
+  const next = current && findNextSubmission(queue, current, verifierId);
   const evidence = useEvidence(submissionId);
-  useEvidence(evidence.data && nextSubmissionId);
+  useEvidence(evidence.data && next?.id);
+  const nextPhotoUri = usePhotoUri(next?.photoUrl);
+  useEffect(() => {
+    if (nextPhotoUri) Image.prefetch(nextPhotoUri);
+  }, [nextPhotoUri]);
 
-  return { submission: { ...live, data: current }, evidence, nextSubmissionId };
+  return { submission: { ...live, data: current }, evidence, nextSubmissionId: next?.id };
 }

@@ -58,7 +58,7 @@ test('acceptance 4: an approved provider appears in search and gets a push', asy
     );
   });
 
-  await expect(getButton(page, 'Approve (4 to check)')).toBeDisabled();
+  await expect(getButton(page, 'Approve')).toBeDisabled();
   await completeChecklist(page);
   await getButton(page, 'Approve').click();
   await waitForReview(page, 'Mona Brook');

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, spacing } from '../../styles/theme.js';
 import { getErrorMessage } from '../../utils/errorMessages.js';
 import { hideToast } from '../../utils/toasts.js';
@@ -14,6 +14,8 @@ import CameraPermissionNotice from './CameraPermissionNotice.js';
 import QualityNotice from './QualityNotice.js';
 
 const COMPACT_SIDE = 104;
+// Leaves room for a notice above the box and the buttons below it, on a small phone too.
+const WINDOW_HEIGHT_FRACTION = 0.26;
 
 /**
  * A dashed box around `placeholder` that becomes the thumbnail at `uri`, with its buttons and notices.
@@ -34,6 +36,7 @@ function UploadBox({
 }) {
   const { isBusy, pickError } = upload;
   const isCameraDenied = pickError?.code === 'camera-denied';
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
   const Actions = isCompact ? View : ButtonRow;
 
   function handleRemove() {
@@ -57,7 +60,7 @@ function UploadBox({
         error={pickError && !isCameraDenied ? getErrorMessage(pickError) : error}
       >
         <View style={[styles.container, isCompact && styles.row]}>
-          <View style={[styles.box, isCompact && styles.compactBox, photo && styles.filledBox]}>
+          <View style={[styles.box, { height }, isCompact && styles.compactBox, photo && styles.filledBox]}>
             {(isCompact || !uri) && placeholder}
             {uri && (
               <Image
@@ -74,18 +77,26 @@ function UploadBox({
                 <AppText variant="detail">{upload.isUploading ? 'Uploading…' : 'Preparing…'}</AppText>
               </View>
             )}
-            {photo && onRemove && !isBusy && (
-              <IconButton icon="close" label="Remove photo" style={styles.remove} onPress={handleRemove} />
-            )}
           </View>
           <Actions style={styles.compactActions}>
-            <Button
-              label={photo ? 'Retake' : 'Take photo'}
-              icon="camera"
-              variant={photo || isCompact ? 'outlined' : 'filled'}
-              isDisabled={isBusy}
-              onPress={() => upload.pickPhoto('camera')}
-            />
+            <View style={styles.row}>
+              <Button
+                label={photo ? 'Retake' : 'Take photo'}
+                icon="camera"
+                variant={photo || isCompact ? 'outlined' : 'filled'}
+                isDisabled={isBusy}
+                style={styles.cameraButton}
+                onPress={() => upload.pickPhoto('camera')}
+              />
+              {photo && onRemove && (
+                <IconButton
+                  icon="delete-outline"
+                  label="Remove photo"
+                  isDisabled={isBusy}
+                  onPress={handleRemove}
+                />
+              )}
+            </View>
             {!isCameraOnly && (
               <Button
                 label="Choose photo"
@@ -106,7 +117,6 @@ const styles = StyleSheet.create({
   container: { gap: spacing.small },
   row: { flexDirection: 'row', alignItems: 'center' },
   box: {
-    height: 200,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
@@ -126,15 +136,7 @@ const styles = StyleSheet.create({
     opacity: 0.92,
     backgroundColor: colors.surface,
   },
-  remove: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    borderRadius: 0,
-    borderBottomLeftRadius: radii.card,
-    opacity: 0.85,
-    backgroundColor: colors.surface,
-  },
+  cameraButton: { flexGrow: 1, flexShrink: 1 },
 });
 
 export default UploadBox;

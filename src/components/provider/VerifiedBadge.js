@@ -4,8 +4,9 @@ import { formatDate } from '../../utils/dateFormat.js';
 import AppText from '../common/AppText.js';
 import Pill from '../common/Pill.js';
 
-export const ID_CHECK_DISCLAIMER =
-  'Our staff matched a photo ID to a selfie. This is not a background check.';
+/** Shown once above a list of badges. */
+export const RESULTS_DISCLAIMER = 'We check every provider’s photo ID. This is not a background check.';
+const ID_CHECK_DISCLAIMER = 'Our staff matched a photo ID to a selfie. This is not a background check.';
 
 /** "ID checked" with its date. Renders nothing without `verifiedAt`. */
 function VerifiedBadge({ verifiedAt, hasDisclaimer, isCentered }) {

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import { colors } from '../../styles/theme.js';
 
@@ -33,8 +33,8 @@ const GUIDES = {
 /** Shows how the ID or the face should fill the photo. */
 function FramingGuide({ photoName }) {
   return (
-    <View aria-hidden>
-      <Svg width={240} height={160}>
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%" viewBox="-20 -20 280 200">
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">
           {GUIDES[photoName]}
         </G>

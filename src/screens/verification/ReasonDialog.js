@@ -1,8 +1,9 @@
-import { useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { rejectionSchema, revocationSchema } from '../../../functions/domain/schemas/verification.js';
 import { decideSubmission, revokeApproval } from '../../api/verification.js';
 import ChoiceField from '../../components/common/ChoiceField.js';
 import Dialog from '../../components/common/Dialog.js';
+import Field from '../../components/common/Field.js';
 import FormField from '../../components/common/FormField.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
@@ -40,14 +41,14 @@ function ReasonDialog({ action, submission, onCancel, onSuccess }) {
       onSuccess();
     },
   });
-  const selectedReason = useWatch({ control: form.control, name: 'reason' });
+  const { field, fieldState } = useController({ control: form.control, name: 'reason' });
 
   const options = schema.shape.reason.options.map((value) => {
     const { name, explanation, advice } = REASON_LABELS[value];
     return {
       value,
       label: name,
-      description: value === selectedReason && `They’ll read: “${explanation} ${advice}”`,
+      description: value === field.value && `They’ll read: “${explanation} ${advice}”`,
     };
   });
 
@@ -61,7 +62,9 @@ function ReasonDialog({ action, submission, onCancel, onSuccess }) {
       onCancel={onCancel}
       onConfirm={form.submit}
     >
-      <FormField form={form} name="reason" component={ChoiceField} label="Reason" options={options} />
+      {/* The error goes above the list, whose end may be scrolled out of view. */}
+      {fieldState.error && <Field error={fieldState.error.message} />}
+      <ChoiceField label="Reason" options={options} value={field.value} onChange={field.onChange} />
       <FormField
         form={form}
         name="staffNote"

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { CHECKLIST_ITEMS } from '../../../functions/domain/verification.js';
 import { decideSubmission } from '../../api/verification.js';
+import AppText from '../../components/common/AppText.js';
 import Button from '../../components/common/Button.js';
 import ButtonRow from '../../components/common/ButtonRow.js';
 import ChoiceField from '../../components/common/ChoiceField.js';
@@ -45,7 +46,7 @@ function SubmissionWorkspace({ submission, evidence, onDecided }) {
   // The listener reports the verifier's own decision before the callable returns.
   const isOpen =
     submission.status === 'pending' || approval.isPending || dialogAction === 'reject' || hasDecided;
-  const uncheckedCount = CHECKLIST_ITEMS.length - checklist.length;
+  const isChecklistComplete = checklist.length === CHECKLIST_ITEMS.length;
 
   function renderActions() {
     if (!isOpen) {
@@ -56,20 +57,27 @@ function SubmissionWorkspace({ submission, evidence, onDecided }) {
       );
     }
     return (
-      <ButtonRow>
-        <Button
-          label="Reject"
-          variant="outlined"
-          isDisabled={approval.isPending}
-          onPress={() => setDialogAction('reject')}
-        />
-        <Button
-          label={uncheckedCount > 0 ? `Approve (${uncheckedCount} to check)` : 'Approve'}
-          isDisabled={uncheckedCount > 0}
-          isLoading={approval.isPending}
-          onPress={approval.run}
-        />
-      </ButtonRow>
+      <>
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {isChecklistComplete
+            ? 'Checklist complete'
+            : `To approve, finish the checklist (${checklist.length} of ${CHECKLIST_ITEMS.length})`}
+        </AppText>
+        <ButtonRow>
+          <Button
+            label="Reject"
+            variant="outlined"
+            isDisabled={approval.isPending}
+            onPress={() => setDialogAction('reject')}
+          />
+          <Button
+            label="Approve"
+            isDisabled={!isChecklistComplete}
+            isLoading={approval.isPending}
+            onPress={approval.run}
+          />
+        </ButtonRow>
+      </>
     );
   }
 
