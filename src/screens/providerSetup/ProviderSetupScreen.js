@@ -7,6 +7,7 @@ import Pill from '../../components/common/Pill.js';
 import ScrollScreen from '../../components/common/ScrollScreen.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { SERVICE_LABELS } from '../../utils/labels.js';
+import NotificationPrompt from '../account/NotificationPrompt.js';
 import IdentityStatusSection from '../verification/IdentityStatusSection.js';
 import OwnProfileLoader from './OwnProfileLoader.js';
 
@@ -50,6 +51,7 @@ function ProviderSetupScreen({ navigation }) {
         <ScrollScreen>
           <Notice {...describeListing(profile)} />
           <IdentityStatusSection profile={profile} />
+          <NotificationPrompt message="Hear about your ID check and new requests right away." />
           <Card title="Your listing">
             {listSections(profile, config.currency).map(({ routeName, summary, ...rowProps }) => (
               <ListRow
