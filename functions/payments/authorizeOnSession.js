@@ -42,13 +42,12 @@ function commitHold(context, request, intent) {
   return context.db.runTransaction(async (transaction) => {
     const payment = await getOwnPayment(context, transaction, request);
     const plan = await request.prepareHold(transaction, payment);
-    if (!plan) return payment;
+    if (!plan) return { payment };
     const changes = adoptHold(payment, intent, context.getNow());
-    if (!changes) {
-      throw new DomainError('payment-unavailable', `attemptIndex=${intent.attemptIndex} has been closed`);
-    }
+    if (!changes) return { payment, isSuperseded: true };
     plan.write?.(intent.id);
-    return savePayment(context, transaction, payment, { ...changes, bookingStart: plan.booking.start });
+    changes.bookingStart = plan.booking.start;
+    return { payment: savePayment(context, transaction, payment, changes) };
   });
 }
 
@@ -70,18 +69,21 @@ async function abandonAttempt(context, { bookingId, ownerId, paymentMethodId }) 
 }
 
 async function runAttempt(context, request) {
-  const begun = await beginAttempt(context, request);
-  if (!begun) return null;
+  const opened = await beginAttempt(context, request);
+  if (!opened) return null;
   // An earlier hold goes first, so that it does not use up the card's limit.
-  if (!begun.isRepeat && begun.payment.attemptCount > 1) await cancelUnusedIntents(context, begun.payment);
-  const intent = await sendAttempt(context, begun.payment, begun);
+  if (!opened.isRepeat && opened.payment.attemptCount > 1) await cancelUnusedIntents(context, opened.payment);
+  const intent = await sendAttempt(context, opened.payment, opened);
   if (intent.status === 'requires_action') return intent.clientSecret;
   if (intent.status !== 'requires_capture') {
     const errorCode = CARD_ERROR_CODES[intent.status] ?? 'payment-unavailable';
     throw new DomainError(errorCode, `The authorization ended with status=${intent.status}`);
   }
-  const payment = await commitHold(context, request, intent);
-  if (payment.attemptCount > 1) await tryCancelUnusedIntents(context, payment);
+  const { payment, isSuperseded } = await commitHold(context, request, intent);
+  if (isSuperseded || payment.attemptCount > 1) await tryCancelUnusedIntents(context, payment);
+  if (isSuperseded) {
+    throw new DomainError('payment-unavailable', `attemptIndex=${intent.attemptIndex} has been closed`);
+  }
   return null;
 }
 

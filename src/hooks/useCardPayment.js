@@ -35,13 +35,15 @@ export function useCardPayment() {
       setCardError('Enter all of your card details.');
       return null;
     }
-    const paymentMethodId = card.paymentMethodId ?? (await cardEntry.createPaymentMethod());
+    const isRetry = card.paymentMethodId !== null;
+    const paymentMethodId = isRetry ? card.paymentMethodId : await cardEntry.createPaymentMethod();
     card.paymentMethodId = null;
     try {
       return await sendWithAuthentication(sendRequest, { ...request, paymentMethodId });
     } catch (error) {
-      // With the same PaymentMethod, a retry resumes this attempt instead of placing another hold.
-      if (isRetryableError(error)) card.paymentMethodId = paymentMethodId;
+      // With the same PaymentMethod, a retry resumes this attempt instead of placing another hold. Only the
+      // first retry does, because Stripe replays a server error for as long as the attempt is the same.
+      if (isRetryableError(error) && !isRetry) card.paymentMethodId = paymentMethodId;
       throw error;
     }
   }

@@ -100,13 +100,13 @@ test.each([
   expect(listSentPaymentMethodIds()).toEqual(expectedIds);
 });
 
-test('a PaymentMethod is reused after a timeout, but not after a decline or an edit', async () => {
+test('a PaymentMethod is reused once after a timeout, but not after a decline or an edit', async () => {
   const pressPay = renderForm();
-  for (const code of ['timeout', 'card-declined', 'timeout']) {
+  for (const code of ['timeout', 'timeout', 'card-declined', 'timeout']) {
     requestBooking.mockRejectedValueOnce({ code });
     expect(await pressPay()).toBe(code);
   }
   editCard(true);
   await pressPay();
-  expect(listSentPaymentMethodIds()).toEqual(['pm_1', 'pm_1', 'pm_2', 'pm_3']);
+  expect(listSentPaymentMethodIds()).toEqual(['pm_1', 'pm_1', 'pm_2', 'pm_3', 'pm_4']);
 });
