@@ -3,9 +3,11 @@ const MAX_LEAD_MS = 2000;
 // A sample that arrives later than this was delayed, cached or dated by a wrong clock.
 const MAX_LAG_MS = 15_000;
 // Two batches this far apart whose lags agree within the tolerance prove a running clock with a wrong offset.
-const MIN_CONFIRMATION_INTERVAL_MS = 4000;
+const CONFIRMATION_INTERVAL_MS = 4000;
 const LAG_TOLERANCE_MS = 2000;
-const MAX_SUSPECT_BATCH_COUNT = 30;
+// Samples that are only late need a longer proof, because a backlog that drains slowly looks the same.
+const LATE_CONFIRMATION_INTERVAL_MS = 60_000;
+const MAX_SUSPECT_BATCH_COUNT = 120;
 const MAX_SAMPLE_KEY_COUNT = 600;
 
 const compareTimestamps = (left, right) => left.timestampMs - right.timestampMs;
@@ -31,15 +33,19 @@ export function createSampleTimeline({ serverClock, startMs }) {
     return true;
   }
 
-  const findConfirmingBatch = ({ receivedAtMs, offsetMs }) =>
-    suspectBatches.find(
-      (batch) =>
-        receivedAtMs - batch.receivedAtMs >= MIN_CONFIRMATION_INTERVAL_MS &&
-        Math.abs(offsetMs - batch.offsetMs) < LAG_TOLERANCE_MS,
-    );
-
   const convertTimestamp = ({ timestampMs }) =>
     Math.round(timestampMs + serverClock.getOffsetMs() + correctionMs);
+
+  function findConfirmingBatch({ receivedAtMs, offsetMs }, newestSample) {
+    const timestampMs = convertTimestamp(newestSample);
+    const isLate = timestampMs > lastTimestampMs && timestampMs <= receivedAtMs;
+    const minIntervalMs = isLate ? LATE_CONFIRMATION_INTERVAL_MS : CONFIRMATION_INTERVAL_MS;
+    return suspectBatches.find(
+      (batch) =>
+        receivedAtMs - batch.receivedAtMs >= minIntervalMs &&
+        Math.abs(offsetMs - batch.offsetMs) < LAG_TOLERANCE_MS,
+    );
+  }
 
   function partitionSamples(samples, nowMs) {
     const accepted = [];
@@ -63,7 +69,7 @@ export function createSampleTimeline({ serverClock, startMs }) {
     const nowMs = serverClock.getNowMs();
     const batch = { receivedAtMs: nowMs, offsetMs: nowMs - samples.at(-1).timestampMs };
 
-    const confirmingBatch = findConfirmingBatch(batch);
+    const confirmingBatch = findConfirmingBatch(batch, samples.at(-1));
     if (confirmingBatch) {
       correctionMs = Math.min(batch.offsetMs, confirmingBatch.offsetMs) - serverClock.getOffsetMs();
       samples = [...suspectBatches.flatMap(({ rejected }) => rejected), ...samples].sort(compareTimestamps);

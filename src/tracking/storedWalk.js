@@ -7,7 +7,6 @@ import { parseValue, serializeValue } from './versionedJson.js';
  * @typedef {object} WalkState
  * @property {'starting' | 'active' | 'ended'} phase `starting` until the server confirms the session; `ended`
  *   from End Walk until the server has everything, when the walk is removed from the device.
- * @property {string} deviceId Random for each walk; the session stores it to identify its recorder.
  * @property {string} petNames
  * @property {number} bookedStartMs
  * @property {number} bookedEndMs
@@ -16,15 +15,20 @@ import { parseValue, serializeValue } from './versionedJson.js';
  * @property {boolean} isSessionEnded Whether the server is known to have ended the session, at `endedAtMs`.
  */
 
-const getWalkKey = ({ userId, bookingId }) => getUserStorageKey(userId, `walk:${bookingId}`);
-const WALK_KEY_PATTERN = new RegExp(`^${getWalkKey({ userId: '([^:]+)', bookingId: '([^:]+)' })}`);
+// deviceId is random for each walk; the session stores it to identify its recorder.
+const getWalkKey = ({ userId, bookingId, deviceId }) =>
+  getUserStorageKey(userId, `walk:${bookingId}:${deviceId}`);
+const ID_GROUP = '([^:]+)';
+const WALK_KEY_PATTERN = new RegExp(
+  `^${getWalkKey({ userId: ID_GROUP, bookingId: ID_GROUP, deviceId: ID_GROUP })}`,
+);
 
-/** Returns the `{ userId, bookingId }` of every walk on the device. It needs no sign-in, and so no network. */
+/** Returns `{ userId, bookingId, deviceId }` for every stored walk. It needs no sign-in, and so no network. */
 export async function listStoredWalkIds(storage) {
   const idsByKey = new Map();
   for (const key of await storage.getAllKeys()) {
-    const [walkKey, userId, bookingId] = WALK_KEY_PATTERN.exec(key) ?? [];
-    if (walkKey) idsByKey.set(walkKey, { userId, bookingId });
+    const [walkKey, userId, bookingId, deviceId] = WALK_KEY_PATTERN.exec(key) ?? [];
+    if (walkKey) idsByKey.set(walkKey, { userId, bookingId, deviceId });
   }
   return [...idsByKey.values()];
 }

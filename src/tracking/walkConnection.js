@@ -22,8 +22,8 @@ export function connectWalk({ api, serverClock, walk, applyChange, removeWalk, o
   });
 
   async function adoptSession(session) {
-    const { phase, deviceId, startedAtMs } = walk.getState();
-    if (session?.deviceId === deviceId) walk.activate(session.startedAt.getTime());
+    const { phase, startedAtMs } = walk.getState();
+    if (session?.deviceId === walk.deviceId) walk.activate(session.startedAt.getTime());
     else if (phase === 'starting') {
       const hasTimedOut = serverClock.getNowMs() - startedAtMs > START_CONFIRMATION_TIMEOUT_MS;
       if (session || hasTimedOut) await removeWalk();

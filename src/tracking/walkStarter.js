@@ -13,9 +13,9 @@ export function createWalkStarter({ api, serverClock, connectivity, locationTask
   let awaitedWalk = null;
 
   async function saveStartingWalk(booking) {
+    const ids = { userId: booking.providerId, bookingId: booking.id, deviceId: api.createDocumentId() };
     const state = {
       phase: 'starting',
-      deviceId: api.createDocumentId(),
       petNames: formatPetNames(booking.pets),
       bookedStartMs: booking.start.getTime(),
       bookedEndMs: booking.end.getTime(),
@@ -23,7 +23,7 @@ export function createWalkStarter({ api, serverClock, connectivity, locationTask
       isSessionEnded: false,
     };
     // A retry keeps its deviceId, because the earlier attempt may have reached the server.
-    const walk = registry.getWalk(booking.id) ?? (await registry.createWalk(booking, state));
+    const walk = registry.getWalk(booking.id) ?? (await registry.openWalk(ids, state));
     if (!walk.hasPhase('starting')) {
       throw new DomainError('invalid-transition', `The walk with bookingId=${booking.id} has ended`);
     }
@@ -43,8 +43,9 @@ export function createWalkStarter({ api, serverClock, connectivity, locationTask
     }
     const walk = await saveStartingWalk(booking);
     const problem = walk.getProblem() ?? (await locationTask.checkPermissions());
-    if (problem)
+    if (problem) {
       throw new DomainError('tracking-blocked', `Cannot record with problem=${problem}`, { problem });
+    }
     await locationTask.start(createServiceContent(walk, serverClock.getNowMs())).catch((error) => {
       throw new DomainError('tracking-failed', error.message);
     });
@@ -56,7 +57,7 @@ export function createWalkStarter({ api, serverClock, connectivity, locationTask
     try {
       const { startedAtMs } = await api.startWalk({
         bookingId: walk.bookingId,
-        deviceId: walk.getState().deviceId,
+        deviceId: walk.deviceId,
       });
       await applyChange(() => walk.activate(startedAtMs));
     } catch (error) {
@@ -74,8 +75,9 @@ export function createWalkStarter({ api, serverClock, connectivity, locationTask
     await serverClock.synchronize();
     // The server counts the previous walk as active until its upload has finished.
     if (registry.findWalk('ended')) await applyTimeout(registry.retryUploads());
-    if (registry.findWalk('ended'))
+    if (registry.findWalk('ended')) {
       throw new DomainError('offline', 'The previous walk could not be uploaded');
+    }
     await confirmWalk(await applyChange(() => prepareWalk(booking)));
   }
 

@@ -1,11 +1,14 @@
+import { DomainError } from '../../functions/domain/errors.js';
 import { MAX_LATE_RECORD_COUNT, STREAM_NAMES } from '../../functions/domain/walkRecords.js';
 import { getBackoffDelayMs } from '../utils/backoff.js';
 import { createErrorLogger } from './createErrorLogger.js';
 
 const BATCH_RECORD_COUNT = 100;
 const STALL_TIMEOUT_MS = 10_000;
+
 // The session, its route or the account was deleted. Every other error keeps the queue.
-const PERMANENT_ERROR_CODES = ['not-found', 'account-missing'];
+const isPermanentError = (error) =>
+  error instanceof DomainError && ['not-found', 'account-missing'].includes(error.code);
 
 /**
  * The only sender of one walk. It uploads each queue in seq order, deletes what the server acknowledges and,
@@ -52,7 +55,7 @@ export function createWalkUploader({ api, walk, onProgress, onSessionEnded, onFi
   }
 
   async function uploadLateRecords(request) {
-    const { endedAtMs } = await api.uploadLateRecords({ ...request, deviceId: walk.getState().deviceId });
+    const { endedAtMs } = await api.uploadLateRecords({ ...request, deviceId: walk.deviceId });
     await onSessionEnded(endedAtMs);
   }
 
@@ -98,7 +101,7 @@ export function createWalkUploader({ api, walk, onProgress, onSessionEnded, onFi
         onProgress();
       }
     } catch (error) {
-      if (isStopped || !PERMANENT_ERROR_CODES.includes(error.code)) throw error;
+      if (isStopped || !isPermanentError(error)) throw error;
       await onFinished();
     }
   }

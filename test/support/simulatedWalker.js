@@ -1,10 +1,16 @@
 // Drives the provider's page: Start Walk, and the simulated walker of dev/app/tracking.
-import { WALKING_SPEED_MPS } from '../../dev/app/tracking/streetRoute.js';
+import { WALKING_SPEED_MPS } from '../../dev/app/tracking/walkingSpeed.js';
 
 const skippedMsByPage = new WeakMap();
 
 const getNowMs = (page) => Date.now() + skippedMsByPage.get(page);
 const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
+// Unlike page.clock, it leaves the timers of the running app and of the Firebase SDK alone.
+function installSkippingClock() {
+  const getRealNowMs = Date.now;
+  Date.now = () => getRealNowMs() + Number(sessionStorage.getItem('skippedMs'));
+}
 
 /**
  * Starts the first walk of a `page` that shows Start Walk, and resolves on Active walk after the first point.
@@ -15,6 +21,8 @@ export async function startWalk(page) {
   for (const name of ['Start Walk', 'Share and start', 'Allow', 'Skip']) await clickButton(page, name);
   await page.getByText('Strong GPS').waitFor();
   skippedMsByPage.set(page, 0);
+  await page.evaluate(installSkippingClock);
+  await page.addInitScript(installSkippingClock);
   await page.route('**/api-getServerTime', (route) =>
     route.fulfill({ json: { result: { nowMs: getNowMs(page) } } }),
   );
@@ -25,13 +33,14 @@ export async function startWalk(page) {
  * that the server's clock has moved as well. Other pages, and the server's own timestamps, stay in real time.
  */
 export async function advanceWalk(page, durationMs) {
-  await page.evaluate(
-    (distanceM) =>
-      window.simulatorStore.setState(({ maxWalkedM }) => ({ maxWalkedM: maxWalkedM + distanceM })),
-    (WALKING_SPEED_MPS * durationMs) / 1000,
-  );
   skippedMsByPage.set(page, skippedMsByPage.get(page) + durationMs);
-  await page.clock.setSystemTime(getNowMs(page));
+  await page.evaluate(
+    ({ distanceM, skippedMs }) => {
+      window.simulatorStore.setState(({ maxWalkedM }) => ({ maxWalkedM: maxWalkedM + distanceM }));
+      sessionStorage.setItem('skippedMs', skippedMs);
+    },
+    { distanceM: (WALKING_SPEED_MPS * durationMs) / 1000, skippedMs: skippedMsByPage.get(page) },
+  );
 }
 
 export const walkDistance = (page, distanceM) =>

@@ -1,9 +1,10 @@
 import { METERS_PER_DEGREE } from '../../../functions/domain/geo.js';
+import { getLoopPosition } from '../../seed/sampleRoute.js';
 import { showPrompt } from '../PromptHost.js';
 import LocationPrompt from './LocationPrompt.js';
 import { openSimulatedSettings } from './simulatedAppState.js';
 import { simulatorStore } from './simulatorStore.js';
-import { getStreetPosition, WALKING_SPEED_MPS } from './streetRoute.js';
+import { WALKING_SPEED_MPS } from './walkingSpeed.js';
 
 const SAMPLE_INTERVAL_MS = 2500;
 const TICK_INTERVAL_MS = 250;
@@ -17,7 +18,7 @@ function takeSample(timestampMs) {
   const { isStandingStill, isGpsLost, walkedM, maxWalkedM } = simulatorStore.getState();
   const speedMps = isStandingStill || walkedM >= (maxWalkedM ?? Infinity) ? 0 : WALKING_SPEED_MPS;
   simulatorStore.setState({ walkedM: walkedM + (speedMps * SAMPLE_INTERVAL_MS) / 1000 });
-  const { lat, lng } = getStreetPosition(simulatorStore.getState().walkedM);
+  const { lat, lng } = getLoopPosition(simulatorStore.getState().walkedM);
   return {
     timestampMs,
     lat: lat + getDriftDegrees(timestampMs, 47_000),

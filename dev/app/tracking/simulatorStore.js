@@ -22,4 +22,5 @@ export const simulatorStore = createStore(() => ({
 
 simulatorStore.subscribe((state) => sessionStorage.setItem(STORAGE_KEY, JSON.stringify(state)));
 
+// For browser tests and the console.
 window.simulatorStore = simulatorStore;

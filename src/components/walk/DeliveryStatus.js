@@ -8,7 +8,7 @@ function describeDelivery({ pendingPointCount, pendingSinceMs, problem, route },
   if (pendingSinceMs !== null && (!isOnline || now - pendingSinceMs > NORMAL_DELIVERY_MS)) {
     const points = pendingPointCount === 1 ? '1 point' : `${pendingPointCount.toLocaleString()} points`;
     const waiting = `${pendingPointCount > 0 ? points : 'An update is'} waiting`;
-    const text = problem === 'storage_full' ? waiting : `${waiting}, saved on this phone`;
+    const text = isOnline ? `${waiting} to upload` : `${waiting} until you’re online`;
     return { icon: 'cloud-upload-outline', color: colors.warning, text };
   }
   if (problem || !route.lastPoint) {

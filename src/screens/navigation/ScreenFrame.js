@@ -16,6 +16,8 @@ const TAB_EDGES = ['top', 'right'];
 function ScreenFrame({ navigation, route, options, isTab, children }) {
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
+  // Active walk keeps working offline, and says so itself.
+  const hasOfflineBanner = !isOnline && route.name !== 'ActiveWalk';
   const hasBackButton = !isTab && route.name !== 'Welcome';
   // A link that was opened across sign-in has no screen below it.
   const handleBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs'));
@@ -26,7 +28,7 @@ function ScreenFrame({ navigation, route, options, isTab, children }) {
           {options.headerRight?.()}
         </HeaderBar>
         {isFocused && <DeviceWalkBanner navigation={navigation} route={route} />}
-        {isFocused && !isOnline && <OfflineBanner />}
+        {isFocused && hasOfflineBanner && <OfflineBanner />}
         <View style={styles.content}>{children}</View>
       </SafeAreaView>
     </KeyboardAvoidingView>

@@ -10,19 +10,28 @@ import { useServerNow } from '../../hooks/useServerNow.js';
 import { useWrite } from '../../hooks/useWrite.js';
 import { formatTime } from '../../utils/dateFormat.js';
 
+function describeLastUpdate({ lastReceivedAt }, connection) {
+  if (connection === 'disconnected') return 'You’re offline. Reconnect to end it here.';
+  return lastReceivedAt && `Its last update came at ${formatTime(lastReceivedAt)}`;
+}
+
 /** Active walk on a device of the provider that does not record it, and can only end it. */
 function RemoteWalkView({ booking }) {
   const { backend } = useServices();
   const now = useServerNow();
-  const { route } = useLiveRoute(booking.id);
+  const { route, connection } = useLiveRoute(booking.id);
   const end = useWrite(() => endWalk(backend, { bookingId: booking.id }));
-  const detail = route.lastReceivedAt ? `Its last update came at ${formatTime(route.lastReceivedAt)}` : null;
 
   return (
     <WalkLayout
       mapProps={{ route, events: [], pet: booking.pets[0] }}
       status={
-        <WalkStatusChip tone="info" icon="cellphone-link" title="Started on another phone" detail={detail} />
+        <WalkStatusChip
+          tone="info"
+          icon="cellphone-link"
+          title="Started on another phone"
+          detail={describeLastUpdate(route, connection)}
+        />
       }
       footer={<EndWalkButton isLoading={end.isPending} onPress={end.run} />}
     >

@@ -51,8 +51,9 @@ function createHandlers(sessions) {
         throw createFirebaseError('permission-denied');
       for (const record of records) session[streamName][record.seq] = record;
     },
-    uploadLateRecords({ bookingId, streamName, records }) {
+    uploadLateRecords({ bookingId, deviceId, streamName, records }) {
       const session = getSession(bookingId);
+      if (session.deviceId !== deviceId) throw new DomainError('not-found', `Unknown deviceId=${deviceId}`);
       if (session.state !== 'ended') throw new DomainError('invalid-transition', 'The session is active');
       for (const record of records) {
         if (record.recordedAtMs <= session.endedAt) session[streamName][record.seq] ??= record;

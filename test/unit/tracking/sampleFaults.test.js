@@ -2,6 +2,7 @@ import { subYears } from 'date-fns/subYears';
 import { buildRoute } from '../../../functions/domain/route/routeModel.js';
 import { convertRecordTime } from '../../../functions/domain/walkRecords.js';
 import {
+  advanceTime,
   createFakePhone,
   createWalkingPhone,
   getNorthingM,
@@ -113,9 +114,27 @@ describe('irregular delivery', () => {
     await expectTrueRoute(phone);
     expect(phone.server.getSession().points[0].recordedAtMs).toBe(samples[0].timestampMs);
   });
+
+  test('a backlog that drains only a little faster than it grows keeps its timestamps', async () => {
+    const phone = await createWalkingPhone();
+    const backlog = await takeSamples(phone, 24);
+    for (let index = 0; backlog.length > 0; index++) {
+      backlog.push(await phone.takeSample());
+      await phone.deliverBatches(backlog.splice(0, index % 5 === 0 ? 2 : 1));
+    }
+    await expectTrueRoute(phone);
+  });
 });
 
 describe('wrong clocks', () => {
+  test('every sample dated 40 s early, after a first position that took longer than that', async () => {
+    const phone = await createWalkingPhone();
+    await advanceTime(45_000);
+    await phone.walk(90, { alterSample: shiftTimestamp(-40_000) });
+    expect(phone.getWalk().problem).toBeNull();
+    await expectTrueRoute(phone, { gapCount: 1 });
+  });
+
   test.each([
     ['follow it', 0],
     ['keep GPS time', 60_000],

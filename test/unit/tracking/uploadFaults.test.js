@@ -92,6 +92,7 @@ describe('storage is full', () => {
     phone.killProcess();
     await phone.openApp();
     expect(phone.isTaskRegistered).toBe(false);
+    phone.server.endFromAnotherDevice();
     await phone.setOnline(true);
     expectCompleteUpload(phone);
     expect(phone.server.getSession().state).toBe('ended');
