@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { messageSchema } from '../../../functions/domain/schemas/message.js';
 import { CHAT_WINDOW_HOURS, isChatOpen } from '../../../functions/domain/timeWindows.js';
+import { createDocumentId } from '../../api/requests.js';
 import ComposerField from '../../components/chat/ComposerField.js';
 import FormField from '../../components/common/FormField.js';
 import IconText from '../../components/common/IconText.js';
 import { useChatContext } from '../../context/ChatContext.js';
+import { useServices } from '../../context/ServicesContext.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { useServerNow } from '../../hooks/useServerNow.js';
 import { colors, contentColumn, spacing } from '../../styles/theme.js';
@@ -19,13 +21,14 @@ const CLOSED_REASONS = {
 
 /** Hands messages to the outbox while the chat window of `booking` is open. */
 function ChatComposer({ booking }) {
+  const { backend } = useServices();
   const { outbox } = useChatContext();
   const isOpen = isChatOpen(booking, useServerNow(WINDOW_CHECK_INTERVAL_MS));
   const form = useDraftForm({
     draftName: `message:${booking.id}`,
     schema: messageSchema,
     defaultValues: { text: '' },
-    onSubmit: ({ text }, { requestId }) => outbox.addEntry({ id: requestId, bookingId: booking.id, text }),
+    onSubmit: ({ text }) => outbox.addEntry({ id: createDocumentId(backend), bookingId: booking.id, text }),
     onSuccess: () => form.reset(),
   });
 
