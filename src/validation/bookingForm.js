@@ -17,13 +17,13 @@ export const createBookingFormSchema = (provider, pets, now) =>
   );
 
 /**
- * Returns the `bookingRequestSchema` object for the form's parsed `values` and their `quote`. Its `bookingId`
+ * Converts the form's parsed `values` and their `quote` to fields of `bookingRequestSchema`. `bookingId`
  * includes the period: a retry names the same booking, and a draft that outlived its booking can make another.
  */
-export function createBookingRequest({ providerId, requestId, values: { selection, ...details }, quote }) {
+export function createRequestFields({ requestId, values: { selection, ...details }, quote }) {
   const period = { kind: quote.kind, startMs: quote.start.getTime(), endMs: quote.end.getTime() };
   const bookingId = [requestId, period.kind, period.startMs.toString(36), period.endMs.toString(36)].join(
     '-',
   );
-  return { ...details, ...period, bookingId, providerId, expectedPriceMinor: quote.priceMinor };
+  return { ...details, ...period, bookingId };
 }

@@ -17,7 +17,7 @@ async function openPayment({ openApp, server }) {
   const page = await openApp(owner, `/providers/${provider.id}/book`);
   await page.getByLabel('Pickup address').fill(ADDRESS);
   await getButton(page, 'Continue').click();
-  return { page, owner };
+  return { page, owner, provider };
 }
 
 test('acceptance 5: a 45-minute walk at $20 per 30 min totals $40 and nets $34', async ({
@@ -50,6 +50,7 @@ test('acceptance 5: a 45-minute walk at $20 per 30 min totals $40 and nets $34',
   await auditScreen(owner, 'booking-requested');
   const [booking] = await listOwnerBookings(server, parties.owner);
   expect(booking).toMatchObject({ priceMinor: 4000, feeMinor: 600, paymentState: 'authorized' });
+  await expect(owner).toHaveURL(`/bookings/${booking.id}`);
 
   await getTile(provider, 'Alex Morgan').click();
   await getButton(provider, 'Accept').click();
@@ -117,4 +118,20 @@ test('a double tap and a retry after a lost response create one booking', async 
 
   await getButton(page, 'Go back').click();
   await expect(getTile(page, 'Requested')).toHaveCount(1);
+});
+
+test('a price that changes during payment is refused once, and then accepted', async ({
+  openApp,
+  server,
+}) => {
+  const { page, owner, provider } = await openPayment({ openApp, server });
+  await expect(getPriceLine(page, 'Total')).toContainText('$20.00');
+  const services = [{ ...provider.profile.services[0], priceMinor: 2500 }];
+  await server.db.doc(`providerProfiles/${provider.id}`).update({ services });
+  await expect(getPriceLine(page, 'Total')).toContainText('$25.00');
+  await getButton(page, 'Request booking').click();
+  await expect(page.getByRole('alert')).toContainText('The price has changed.');
+  await getButton(page, 'Request booking').click();
+  await expect(getShownText(page, 'Waiting for Sam Rivera')).toBeVisible();
+  expect(await listOwnerBookings(server, owner)).toMatchObject([{ priceMinor: 2500 }]);
 });

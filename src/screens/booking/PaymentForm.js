@@ -18,7 +18,7 @@ import { useCardPayment } from '../../hooks/useCardPayment.js';
 import { useWrite } from '../../hooks/useWrite.js';
 import { getErrorMessage } from '../../utils/errorMessages.js';
 import { showToast } from '../../utils/toasts.js';
-import { createBookingRequest } from '../../validation/bookingForm.js';
+import { createRequestFields } from '../../validation/bookingForm.js';
 
 const IGNORED_EDITS_MESSAGE = 'Your first request already went through, so your later changes weren’t saved.';
 
@@ -32,15 +32,22 @@ function PaymentForm({ provider, pets }) {
   const values = form.isRestored && schema.safeParse(form.getValues()).data;
   const openForm = () => navigation.popTo('BookingForm', { providerId: provider.id }, { merge: true });
 
+  // The total that the screen opened with. If the price changes, the server refuses one request, and says so.
+  const [expectedPriceMinor, setExpectedPriceMinor] = useState(null);
+  if (values && expectedPriceMinor === null) setExpectedPriceMinor(quote.priceMinor);
+
+  function sendRequest() {
+    const fields = createRequestFields({ requestId: form.requestId, values, quote });
+    return payment
+      .requestBooking({ ...fields, providerId: provider.id, expectedPriceMinor })
+      .catch((error) => {
+        if (error.code === 'price-changed') setExpectedPriceMinor(error.details.priceMinor);
+        throw error;
+      });
+  }
+
   const submission = useWrite(async () => {
-    if (!values) return;
-    const request = createBookingRequest({
-      providerId: provider.id,
-      requestId: form.requestId,
-      values,
-      quote,
-    });
-    const result = await payment.requestBooking(request);
+    const result = values && (await sendRequest());
     if (!result) return;
     setIsSubmitted(true);
     await form.discardDraft();
