@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, spacing } from '../../styles/theme.js';
 import { getErrorMessage } from '../../utils/errorMessages.js';
@@ -35,9 +36,16 @@ function UploadBox({
   onRemove,
 }) {
   const { isBusy, pickError } = upload;
+  const [failedUri, setFailedUri] = useState(null);
   const isCameraDenied = pickError?.code === 'camera-denied';
   const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
   const Actions = isCompact ? View : ButtonRow;
+
+  function getErrorText() {
+    if (pickError && !isCameraDenied) return getErrorMessage(pickError);
+    // A draft can outlive its upload.
+    return uri && uri === failedUri ? 'We can’t show this photo. If you’re online, add it again.' : error;
+  }
 
   function handleRemove() {
     // The toast of a failed upload would offer to send the removed photo again.
@@ -54,11 +62,7 @@ function UploadBox({
           <Button label="Upload again" variant="outlined" onPress={() => upload.uploadPhoto(uri)} />
         </Notice>
       )}
-      <Field
-        label={label}
-        hint={hint}
-        error={pickError && !isCameraDenied ? getErrorMessage(pickError) : error}
-      >
+      <Field label={label} hint={hint} error={getErrorText()}>
         <View style={[styles.container, isCompact && styles.row]}>
           <View style={[styles.box, { height }, isCompact && styles.compactBox, photo && styles.filledBox]}>
             {(isCompact || !uri) && placeholder}
@@ -69,6 +73,7 @@ function UploadBox({
                 cachePolicy="none"
                 contentFit={isCompact ? 'cover' : 'contain'}
                 style={StyleSheet.absoluteFill}
+                onError={() => setFailedUri(uri)}
               />
             )}
             {isBusy && (
