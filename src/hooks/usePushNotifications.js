@@ -1,4 +1,3 @@
-import { useLinkTo } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { getChatPath } from '../../functions/domain/links.js';
 import { updateUser } from '../api/users.js';
@@ -13,13 +12,10 @@ function isFocusedChatLink(stackNavigation, link) {
   return routes[index].name === 'Chat' && link === getChatPath(routes[index].params.bookingId);
 }
 
-/** Registers for pushes, shows each unless its chat is on screen, and opens the link of a tapped notification. */
+/** While the user is opted in, registers for pushes and shows each unless its chat is on screen. */
 export function usePushNotifications(stackNavigation) {
-  const { appState, backend, localNotifications, push } = useServices();
+  const { appState, backend, push } = useServices();
   const { id: userId, notificationsEnabled, pushToken } = useCurrentUser();
-  const openLink = useLinkTo();
-
-  useEffect(() => localNotifications.subscribeToTaps(openLink), [localNotifications, openLink]);
 
   useEffect(() => {
     if (!notificationsEnabled) return undefined;

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useActiveRole } from '../../hooks/useActiveRole.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
+import { useNotificationTaps } from '../../hooks/useNotificationTaps.js';
 import { usePushNotifications } from '../../hooks/usePushNotifications.js';
 import { TAB_ROUTES } from '../routes.js';
 import RoleTabBar from './RoleTabBar.js';
@@ -13,6 +14,7 @@ const renderFrame = (props) => <ScreenFrame isTab {...props} />;
 /** The bottom screen of the stack: it stays mounted for as long as a user is signed in. */
 function MainTabs({ navigation }) {
   usePushNotifications(navigation);
+  useNotificationTaps();
   const isWide = useIsWide();
   const { roles, activeRole } = useActiveRole();
   const tabs = TAB_ROUTES.filter((tab) => tab.roles.some((role) => roles.includes(role)));
