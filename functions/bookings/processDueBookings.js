@@ -48,7 +48,7 @@ function listJobs({ db }, now) {
       run: expireBooking,
     },
     {
-      name: 'remindOfCheckIn',
+      name: 'sendCheckInReminders',
       query: db
         .collection('bookings')
         .where('status', '==', 'accepted')
@@ -58,7 +58,7 @@ function listJobs({ db }, now) {
       run: sendCheckInReminder,
     },
     {
-      name: 'remindOfCheckOut',
+      name: 'sendCheckOutReminders',
       query: db
         .collection('bookings')
         .where('status', '==', 'in_progress')

@@ -84,6 +84,23 @@ describe('overlapping walks', () => {
     );
   }
 
+  // Delays the commit of the next two transactions until both have finished reading.
+  function synchronizeCommits() {
+    const runTransaction = context.db.runTransaction.bind(context.db);
+    const resolvers = [];
+    const waitAtBarrier = (result) =>
+      new Promise((resolve) => {
+        resolvers.push(() => resolve(result));
+        if (resolvers.length >= 2) resolvers.forEach((release) => release());
+      });
+    const runWithBarrier = (update) =>
+      runTransaction((transaction) => update(transaction).then(waitAtBarrier));
+    jest
+      .spyOn(context.db, 'runTransaction')
+      .mockImplementationOnce(runWithBarrier)
+      .mockImplementationOnce(runWithBarrier);
+  }
+
   test('are refused, while adjacent walks are accepted', async () => {
     const outcomes = [];
     for (const acceptRequest of await seedRequests([
@@ -103,6 +120,7 @@ describe('overlapping walks', () => {
       [0, 60],
       [30, 90],
     ]);
+    synchronizeCommits();
     const outcomes = await Promise.all(acceptors.map((acceptRequest) => acceptRequest()));
     expect(outcomes.sort()).toEqual(['accepted', 'walk-overlap']);
   });

@@ -12,6 +12,8 @@ export const FAULTS = ['crash', 'timeout'].flatMap((type) =>
  */
 export function invokeWithFaults(context, getFault, invoke) {
   return new Promise((resolve, reject) => {
+    let hasCrashed = false;
+
     async function sendRequest(url, init) {
       const fault = getFault(url, init);
       if (!fault) return fetch(url, init);
@@ -26,7 +28,6 @@ export function invokeWithFaults(context, getFault, invoke) {
       return new Promise(() => {});
     }
 
-    let hasCrashed = false;
     const faultyContext = interceptStripe(context, sendRequest);
     const { parseWebhookEvent, ...operations } = faultyContext.paymentGateway;
     for (const [name, operation] of Object.entries(operations)) {
