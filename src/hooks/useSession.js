@@ -1,18 +1,17 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { subscribeToAuthUser } from '../api/auth.js';
-import { subscribeToUser } from '../api/users.js';
 import { useServices } from '../context/ServicesContext.js';
 import { useSessionStore } from '../context/sessionStore.js';
 import { loadActiveRole } from './useActiveRole.js';
-import { useSubscription } from './useSubscription.js';
+import { useUserDocument } from './useUserDocument.js';
 
 /** Returns the session as an async result whose `data` is `{ authUser, user }`; either may be null. */
 export function useSession() {
   const { backend, storage } = useServices();
   const queryClient = useQueryClient();
   const authUser = useSessionStore((state) => state.authUser);
-  const userResult = useSubscription(subscribeToUser, authUser ? { userId: authUser.id } : null);
+  const userResult = useUserDocument(authUser?.id);
 
   useEffect(
     () =>

@@ -14,7 +14,7 @@ const REFUSAL_MESSAGES = {
 
   'pet-in-active-booking': 'This pet has an active booking. You can delete them once it has ended.',
   'pet-not-found': 'One of these pets is no longer in My Pets. Choose your pets again.',
-  'self-booking': 'You can’t book yourself.',
+  'self-booking': 'This is your own profile, so you can’t book it.',
   'provider-not-verified': 'Bookings need an approved ID check, and this provider doesn’t have one now.',
   'provider-not-bookable': 'This provider isn’t taking bookings right now.',
   'service-not-offered': 'This provider no longer offers that service.',
@@ -76,6 +76,7 @@ const RETRYABLE_MESSAGES = {
   timeout: TIMEOUT_MESSAGE,
   'functions/deadline-exceeded': TIMEOUT_MESSAGE,
   'payment-unavailable': 'Payments aren’t responding right now. Try again in a moment.',
+  PLAY_SERVICES_NOT_AVAILABLE: 'Update Google Play services to sign in.',
   'tracking-failed': 'Your phone couldn’t start tracking, so the walk didn’t start.',
 };
 

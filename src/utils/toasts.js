@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { getErrorMessage, isRetryableError } from './errorMessages.js';
 
@@ -8,6 +9,7 @@ const ERROR_DURATION_MS = 8000;
 export function showToast(message, { type = 'success', onRetry } = {}) {
   const visibilityTime = type === 'error' ? ERROR_DURATION_MS : NOTICE_DURATION_MS;
   Toast.show({ type, text1: message, visibilityTime, autoHide: !onRetry, props: { onRetry } });
+  AccessibilityInfo.announceForAccessibility(message);
 }
 
 /** Shows the wording of `error`, with a Retry button if `onRetry` is given and a retry can help. */

@@ -6,6 +6,7 @@ function AppText({ variant = 'body', color = 'textPrimary', isBold, isCentered, 
   return (
     <Text
       style={[
+        styles.text,
         typography[variant],
         { color: colors[color] },
         isBold && styles.bold,
@@ -18,6 +19,8 @@ function AppText({ variant = 'body', color = 'textPrimary', isBold, isCentered, 
 }
 
 const styles = StyleSheet.create({
+  // Lets a long word wrap inside a row.
+  text: { minWidth: 0, maxWidth: '100%' },
   bold: { fontWeight: '600' },
   centered: { textAlign: 'center' },
 });

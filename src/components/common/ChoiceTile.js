@@ -18,6 +18,7 @@ function ChoiceTile({
   leading,
   isSelected,
   isCompact,
+  style,
   ...touchableProps
 }) {
   const stateIcon = STATE_ICONS[role][isSelected ? 'selected' : 'unselected'];
@@ -25,7 +26,7 @@ function ChoiceTile({
     <Touchable
       role={role}
       aria-checked={isSelected}
-      style={[styles.tile, isCompact && styles.compactTile, isSelected && styles.selected]}
+      style={[styles.tile, isCompact && styles.compactTile, isSelected && styles.selected, style]}
       {...touchableProps}
     >
       {icon ? <Icon name={icon} size={24} color={colors.primary} /> : leading}

@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { StyleSheet } from 'react-native';
 import { sizes } from '../../styles/theme.js';
 import ChoiceField from './ChoiceField.js';
 import PickerField from './PickerField.js';
@@ -16,9 +17,11 @@ function SelectField({ options, value, isCompact, onChange, ...pickerProps }) {
     <PickerField valueText={selectedOption?.label} scrollRef={scrollRef} {...pickerProps}>
       {(closeDialog) => (
         <ChoiceField
-          options={options.map((option) =>
-            option === selectedOption ? { ...option, onLayout: scrollToOption } : option,
-          )}
+          options={options.map((option) => ({
+            ...option,
+            style: isCompact && styles.gridTile,
+            onLayout: option === selectedOption ? scrollToOption : undefined,
+          }))}
           value={value}
           isCompact={isCompact}
           onChange={(nextValue) => {
@@ -30,5 +33,9 @@ function SelectField({ options, value, isCompact, onChange, ...pickerProps }) {
     </PickerField>
   );
 }
+
+const styles = StyleSheet.create({
+  gridTile: { flexBasis: '30%' },
+});
 
 export default SelectField;

@@ -18,11 +18,7 @@ function renderToast({ type, text1, isVisible, hide, props: { onRetry } }) {
   }
 
   return (
-    <View
-      role="alert"
-      aria-live="assertive"
-      style={[styles.toast, { backgroundColor: isError ? colors.error : colors.secondary }]}
-    >
+    <View role="alert" style={[styles.toast, { backgroundColor: isError ? colors.error : colors.secondary }]}>
       <Icon name={isError ? 'alert-circle' : 'check-circle'} color={colors.onPrimary} />
       <AppText variant="detail" color="onPrimary" style={styles.message}>
         {text1}

@@ -13,8 +13,7 @@ import OwnProfileLoader from './OwnProfileLoader.js';
 
 const TO_DO_PILL = <Pill tone="pending" label="To do" style={{ alignSelf: 'center' }} />;
 
-function describeListing({ verification, services, availability, city }) {
-  if (verification !== 'approved') return { message: 'Owners can find you once your ID is approved.' };
+function describeListing({ services, availability, city }) {
   if (services.length === 0) return { tone: 'warning', message: 'Add a service to appear in search.' };
   if (availability.length === 0)
     return { tone: 'warning', message: 'Add your hours so that owners can book you.' };
@@ -49,7 +48,7 @@ function ProviderSetupScreen({ navigation }) {
     <OwnProfileLoader>
       {(profile) => (
         <ScrollScreen>
-          <Notice {...describeListing(profile)} />
+          {profile.verification === 'approved' && <Notice {...describeListing(profile)} />}
           <IdentityStatusSection profile={profile} />
           <NotificationPrompt message="Hear about your ID check and new requests right away." />
           <Card title="Your listing">
