@@ -39,7 +39,7 @@ function getAcceptanceNotice({ kind }, role) {
 
 function getProgressNotice({ kind, startedAt, timeZone }) {
   const title = kind === 'walk' ? 'Out on the walk' : 'Checked in';
-  return { tone: 'success', title, message: `Since ${formatDayAndTime(startedAt, timeZone)}.` };
+  return { tone: 'success', title, message: `Since ${formatDayAndTime(startedAt, timeZone)}` };
 }
 
 function describeStatusReason(booking, role) {

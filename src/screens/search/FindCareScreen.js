@@ -1,13 +1,16 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
 import { normalizeCity } from '../../../functions/domain/city.js';
 import { isAvailableOnDates } from '../../../functions/domain/periodSelection.js';
 import { fetchProviders } from '../../api/providerSearch.js';
 import SearchFilters from '../../components/booking/SearchFilters.js';
+import AppText from '../../components/common/AppText.js';
 import EmptyState from '../../components/common/EmptyState.js';
 import IconText from '../../components/common/IconText.js';
 import PagedList from '../../components/common/PagedList.js';
 import ProviderRow from '../../components/provider/ProviderRow.js';
+import { RESULTS_DISCLAIMER } from '../../components/provider/VerifiedBadge.js';
 import { useCurrentUser } from '../../context/CurrentUserContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useNow } from '../../hooks/useNow.js';
@@ -67,9 +70,14 @@ function FindCareScreen({ navigation }) {
             onPetIdsChange={setChosenPetIds}
           />
           {providers?.length > 0 && (
-            <IconText icon="map-marker-outline" role="heading" aria-level={2} color="textPrimary" isBold>
-              In {user.city}, best rated first
-            </IconText>
+            <View>
+              <IconText icon="map-marker-outline" role="heading" aria-level={2} color="textPrimary" isBold>
+                In {user.city}, best rated first
+              </IconText>
+              <AppText variant="caption" color="textSecondary">
+                {RESULTS_DISCLAIMER}
+              </AppText>
+            </View>
           )}
         </>
       }
