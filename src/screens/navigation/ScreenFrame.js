@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import HeaderBar from '../../components/navigation/HeaderBar.js';
@@ -18,13 +18,11 @@ function ScreenFrame({ navigation, route, options, isTab, children }) {
   const isFocused = useIsFocused();
   // Active walk keeps working offline, and says so itself.
   const hasOfflineBanner = !isOnline && route.name !== 'ActiveWalk';
-  const hasBackButton = !isTab && route.name !== 'Welcome';
-  // A link that was opened across sign-in has no screen below it.
-  const handleBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs'));
+  const isFirstRoute = useNavigationState((state) => state.routes[0].key === route.key);
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+    <KeyboardAvoidingView behavior="padding" inert={!isFocused} style={styles.frame}>
       <SafeAreaView edges={isTab ? TAB_EDGES : undefined} style={styles.frame}>
-        <HeaderBar title={options.title} onBack={hasBackButton ? handleBack : undefined}>
+        <HeaderBar title={options.title} onBack={isTab || isFirstRoute ? undefined : navigation.goBack}>
           {options.headerRight?.()}
         </HeaderBar>
         {isFocused && <DeviceWalkBanner navigation={navigation} route={route} />}
