@@ -26,6 +26,9 @@ const padTwoDigits = (value) => String(value).padStart(2, '0');
 
 export const getDeviceTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
 
+// Hermes on iOS accepts some zone names, such as Asia/Kolkata, only after reporting them as the device's.
+getDeviceTimeZone();
+
 /** "3:05 PM" */
 export const formatTime = (date, timeZone = getDeviceTimeZone()) => formatInZone('time', date, timeZone);
 
