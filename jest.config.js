@@ -5,7 +5,6 @@ const NATIVE_PACKAGES = [
   '@react-native',
   '@react-navigation',
   '@?expo',
-  '@?firebase',
   '@rnmapbox',
   '@shopify',
   '@stripe',
@@ -33,9 +32,18 @@ const createNativeProject = (platform) => ({
   testMatch: ['<rootDir>/test/native/**/*.test.js'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    ...createIgnorePatterns(NATIVE_PACKAGES),
+    ...createIgnorePatterns([...NATIVE_PACKAGES, '@?firebase']),
     '/node_modules/@react-native/babel-preset/',
   ],
+});
+
+// These reach the emulators, so the Firebase SDKs resolve to their Node builds, which need no transform.
+const createScreensProject = (platform) => ({
+  ...createNativeProject(platform),
+  displayName: `screens-${platform}`,
+  testMatch: ['<rootDir>/test/screens/**/*.test.js'],
+  testEnvironment: '<rootDir>/test/support/native/NetworkEnvironment.js',
+  transformIgnorePatterns: createIgnorePatterns(NATIVE_PACKAGES),
 });
 
 export default {
@@ -47,5 +55,7 @@ export default {
     createNodeProject('build'),
     createNativeProject('android'),
     createNativeProject('ios'),
+    createScreensProject('android'),
+    createScreensProject('ios'),
   ],
 };

@@ -99,6 +99,7 @@ test('stop tolerates an unregistered task, but not a task that stays registered'
   jest
     .spyOn(require('expo-location'), 'stopLocationUpdatesAsync')
     .mockRejectedValueOnce(new Error('Native failure'));
+  // The adapter sees the spy only once it is imported again.
   launchApp();
   await expect(location.stop()).rejects.toThrow('Native failure');
   await Promise.all([location.stop(), location.stop()]);
