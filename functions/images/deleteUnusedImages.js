@@ -1,8 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { createImageUrl } from '../domain/images.js';
-import { defineSchedule } from '../middleware/definitions.js';
+import { defineBatchJob } from '../middleware/defineBatchJob.js';
 import { getDocument } from '../middleware/documents.js';
-import { processEachDocument } from '../middleware/processEachDocument.js';
 
 const USAGE_CHECK_INTERVAL_DAYS = 7;
 
@@ -17,7 +16,7 @@ async function isPhotoInUse({ db }, transaction, { id, ownerId }) {
   return !pets.empty || profile?.photoUrl === photoUrl;
 }
 
-function deleteImageIfUnused(context, reference) {
+function deleteImageIfUnused(context, { ref: reference }) {
   return context.db.runTransaction(async (transaction) => {
     const now = context.getNow();
     const image = await getDocument(reference, transaction);
@@ -32,16 +31,8 @@ function deleteImageIfUnused(context, reference) {
 }
 
 /** Deletes abandoned uploads, and public photos that none of the uploader's pets or profile shows. */
-export const deleteUnusedImages = defineSchedule({
-  schedule: 'every 15 minutes',
-  options: { timeoutSeconds: 540 },
-  handler: (context) =>
-    processEachDocument(context, {
-      taskName: 'deleteUnusedImages',
-      query: context.db
-        .collection('images')
-        .where('retainUntil', '<=', context.getNow())
-        .orderBy('retainUntil', 'asc'),
-      processDocument: ({ ref }) => deleteImageIfUnused(context, ref),
-    }),
+export const deleteUnusedImages = defineBatchJob({
+  createQuery: ({ db, getNow }) =>
+    db.collection('images').where('retainUntil', '<=', getNow()).orderBy('retainUntil', 'asc'),
+  processDocument: deleteImageIfUnused,
 });

@@ -1,17 +1,11 @@
-import { defineSchedule } from '../middleware/definitions.js';
-import { processEachDocument } from '../middleware/processEachDocument.js';
+import { defineBatchJob } from '../middleware/defineBatchJob.js';
 import { deleteSubmissionImages } from './deleteSubmissionImages.js';
 
-export const deleteExpiredIdentityImages = defineSchedule({
-  schedule: 'every 15 minutes',
-  options: { timeoutSeconds: 540 },
-  handler: (context) =>
-    processEachDocument(context, {
-      taskName: 'deleteExpiredIdentityImages',
-      query: context.db
-        .collection('verificationSubmissions')
-        .where('imagesExpireAt', '<=', context.getNow())
-        .orderBy('imagesExpireAt', 'asc'),
-      processDocument: ({ ref }) => deleteSubmissionImages(context, ref),
-    }),
+export const deleteExpiredIdentityImages = defineBatchJob({
+  createQuery: ({ db, getNow }) =>
+    db
+      .collection('verificationSubmissions')
+      .where('imagesExpireAt', '<=', getNow())
+      .orderBy('imagesExpireAt', 'asc'),
+  processDocument: deleteSubmissionImages,
 });

@@ -2,8 +2,8 @@ import { getImageId } from '../domain/images.js';
 import { getDocument } from '../middleware/documents.js';
 import { appendAuditEntry } from './auditLog.js';
 
-/** Deletes the ID image and the selfie of the submission at `reference`, and records that once. */
-export function deleteSubmissionImages(context, reference) {
+/** Deletes the ID image and the selfie of a submission snapshot, and records that once. */
+export function deleteSubmissionImages(context, { ref: reference }) {
   return context.db.runTransaction(async (transaction) => {
     const submission = await getDocument(reference, transaction);
     if (!submission || submission.imagesDeletedAt) return;

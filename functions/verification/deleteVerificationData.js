@@ -6,12 +6,12 @@ export async function deleteVerificationData(context, userId) {
   const { db } = context;
   const submissions = db.collection('verificationSubmissions').where('providerId', '==', userId);
   for await (const snapshots of iteratePages(submissions)) {
-    for (const { id, ref } of snapshots) {
-      await deleteSubmissionImages(context, ref);
+    for (const snapshot of snapshots) {
+      await deleteSubmissionImages(context, snapshot);
       await db
         .batch()
-        .delete(db.doc(`verificationReviews/${id}`))
-        .delete(ref)
+        .delete(db.doc(`verificationReviews/${snapshot.id}`))
+        .delete(snapshot.ref)
         .commit();
     }
   }

@@ -1,13 +1,15 @@
 import { cancelOpenBookings } from '../bookings/cancelOpenBookings.js';
+import { convertSnapshot } from '../domain/documents.js';
 import { DomainError } from '../domain/errors.js';
 import { revocationInputSchema } from '../domain/schemas/verification.js';
-import { defineCallable, defineSchedule } from '../middleware/definitions.js';
+import { defineBatchJob } from '../middleware/defineBatchJob.js';
+import { defineCallable } from '../middleware/definitions.js';
 import { getDocument } from '../middleware/documents.js';
-import { processEachDocument } from '../middleware/processEachDocument.js';
 import { notifyProvider } from './notifyProvider.js';
 import { recordDecision } from './recordDecision.js';
 import { getLatestSubmission, getReviewableSubmission } from './submissions.js';
 
+/** `submission` needs only `id` and `providerId`, which its review shares. */
 async function completeRevocation(context, submission) {
   const { db } = context;
   const profile = await getDocument(db.doc(`providerProfiles/${submission.providerId}`));
@@ -51,14 +53,7 @@ export const revokeApproval = defineCallable({
 });
 
 /** Finishes the revocations whose callable stopped before every open booking was canceled. */
-export const resumeRevocations = defineSchedule({
-  schedule: 'every 15 minutes',
-  options: { timeoutSeconds: 540 },
-  handler: (context) =>
-    processEachDocument(context, {
-      taskName: 'resumeRevocations',
-      query: context.db.collection('verificationReviews').where('isCancellationPending', '==', true),
-      processDocument: (review) =>
-        completeRevocation(context, { id: review.id, providerId: review.get('providerId') }),
-    }),
+export const resumeRevocations = defineBatchJob({
+  createQuery: ({ db }) => db.collection('verificationReviews').where('isCancellationPending', '==', true),
+  processDocument: (context, review) => completeRevocation(context, convertSnapshot(review)),
 });

@@ -17,7 +17,10 @@ export async function getLatestSubmission({ db }, providerId, transaction) {
 /** Reads a submission for a verifier, who must not be its provider. */
 export async function getReviewableSubmission({ db }, { submissionId, verifierId }, transaction) {
   const submission = await getDocument(db.doc(`verificationSubmissions/${submissionId}`), transaction);
-  if (!submission) throw new DomainError('not-found', `No submission has submissionId=${submissionId}`);
+  // An account deletion removes the profile before the submissions.
+  const profile =
+    submission && (await getDocument(db.doc(`providerProfiles/${submission.providerId}`), transaction));
+  if (!profile) throw new DomainError('not-found', `No submission has submissionId=${submissionId}`);
   if (submission.providerId === verifierId) {
     throw new DomainError('self-review', `The caller is the provider of submissionId=${submissionId}`);
   }

@@ -82,8 +82,9 @@ test('acceptance 3: a provider whose ID is pending does not appear in search', a
   await test.step('submitting sends expired uploads again and erases the draft', async () => {
     await deleteUserImages(server, provider.id);
     expect(await listDraftKeys(page)).toHaveLength(4);
-    await getButton(page, 'Submit').click();
-    await expect(page.getByRole('progressbar', { name: /Uploading photo/ })).toBeVisible();
+    const progress = expect(page.getByRole('progressbar', { name: /Uploading photo/ })).toBeVisible();
+    await page.route('**/api-uploadImage', (route) => progress.then(() => route.continue()));
+    await Promise.all([progress, getButton(page, 'Submit').click()]);
     await getButton(page, 'Back to setup').click();
     await expect(getShownText(page, 'Pending', { exact: true })).toBeVisible();
     await expect.poll(() => listDraftKeys(page)).toEqual([]);
@@ -133,4 +134,15 @@ test('unusual photos are resized on the device, and bad files name their fault',
     expect((await response.json()).result.qualityFlags).toEqual([]);
     await expect(page.getByRole('img', { name: /passport/ })).toHaveJSProperty('naturalWidth', expectedWidth);
   }
+
+  await test.step('a pet photo takes the same path', async () => {
+    await page.goto('/pet');
+    await page.getByLabel('Name', { exact: true }).fill('Biscuit');
+    await chooseFile(page, 'Choose photo', await createPhoto());
+    await expect(getButton(page, 'Remove photo')).toBeEnabled();
+    await getButton(page, 'Save').click();
+    await expect(getButton(page, 'Save')).toBeHidden();
+    await page.goto('/pets');
+    await expect(page.locator('img[src*="serveImage/photos/"]')).toHaveJSProperty('naturalWidth', 800);
+  });
 });

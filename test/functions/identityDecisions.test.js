@@ -107,6 +107,12 @@ describe('decideSubmission', () => {
     await expect(sendRevocation(submission, provider)).rejects.toMatchObject(refusal);
   });
 
+  test('a submission of an account that is being deleted is not found', async () => {
+    const { provider, submission } = await seedApplicant(context);
+    await context.db.doc(`providerProfiles/${provider.id}`).delete();
+    await expect(sendDecision(createApproval(submission))).rejects.toMatchObject({ code: 'not-found' });
+  });
+
   test('the approved name and photo stay until a change is approved', async () => {
     const { provider, submission } = await seedApplicant(context, { status: 'approved', verifier });
     const approvedProfile = provider.profile;

@@ -3,12 +3,14 @@ import { seedProvider, seedUser } from '../../dev/seed/seedAccounts.js';
 import { seedSubmission } from '../../dev/seed/seedSubmission.js';
 import { CHECKLIST_ITEMS } from '../../functions/domain/verification.js';
 
+let providerCount = 0;
+
 export const seedVerifier = (context) => seedUser(context, { isVerifier: true });
 
-/** The default name is unique, because a provider's pictures are drawn from it. */
+/** The default names differ, because a provider's pictures are drawn from it. */
 export const seedUnverifiedProvider = (context, userFields) =>
   seedProvider(context, {
-    displayName: `Robin ${randomUUID().slice(0, 8)}`,
+    displayName: `Robin ${++providerCount}`,
     profile: { verification: 'none' },
     ...userFields,
   });
