@@ -30,6 +30,12 @@ function findTransition(booking, actor, action, now) {
   return transition;
 }
 
+// Unlike Promise.all, it leaves no read running, and the order of `promises` decides between rejections.
+async function awaitAllSettled(promises) {
+  await Promise.allSettled(promises);
+  return Promise.all(promises);
+}
+
 async function applyTransition(context, transaction, request) {
   const { bookingId, action, userId, reason, allowsRepeat, extendTransaction } = request;
   const reference = context.db.doc(`bookings/${bookingId}`);
@@ -39,9 +45,11 @@ async function applyTransition(context, transaction, request) {
   if (allowsRepeat && isActionApplied(booking, actor, action)) return booking;
 
   const transition = findTransition(booking, actor, action, now);
-  if (transition.needsApproval) await getApprovedProfile(context, booking.providerId, transaction);
-  const payment = transition.paymentOperation && (await getPayment(context, bookingId, transaction));
-  await extendTransaction?.(transaction, booking);
+  const [, payment] = await awaitAllSettled([
+    transition.needsApproval && getApprovedProfile(context, booking.providerId, transaction),
+    transition.paymentOperation && getPayment(context, bookingId, transaction),
+    extendTransaction?.(transaction, booking),
+  ]);
 
   const changes = { status: transition.target, statusReason: reason ?? transition.reason ?? null };
   if (transition.target in TIMESTAMP_FIELDS) changes[TIMESTAMP_FIELDS[transition.target]] = now;
@@ -64,7 +72,7 @@ async function applyTransition(context, transaction, request) {
  * @param {string} [request.reason] Overrides the row's `statusReason`.
  * @param {boolean} [request.allowsRepeat] Succeeds if the booking already has the action's target status.
  * @param {(transaction: object, booking: object) => Promise<void>} [request.extendTransaction] Runs after
- *   the guards and before the booking is written. It may read, then write, or throw to refuse.
+ *   the row's guard and before the booking is written. It may read, then write, or reject to refuse.
  */
 export async function transitionBooking(context, request) {
   const booking = await context.db.runTransaction((transaction) =>

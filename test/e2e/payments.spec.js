@@ -58,7 +58,7 @@ test('Earnings shows net amounts, and Paid only after payout setup and a transfe
   await expect(totals.first()).toHaveText('Total earned$1,598.00');
   await auditScreen(page, 'earnings');
   await getRow('Boarding').click();
-  await expect(getShownText(page, 'You earn')).toBeVisible();
+  await expect(page.getByRole('list', { name: 'Price' })).toContainText('You earn$1,530.00');
 });
 
 test('Update payment survives a declined card and a canceled challenge, then charges once', async ({
