@@ -31,7 +31,8 @@ export function createTracking(services) {
     clearTimeout(pollTimer);
     const walk = registry.findWalk('active');
     if (walk) {
-      pollTimer = setTimeout(pollTracking, POLL_INTERVAL_MS);
+      pollTimer = setTimeout(reconcileTracking, POLL_INTERVAL_MS);
+      if (connectivity.getState().isOnline) serverClock.synchronize();
       await walk.record(takeSamples);
       await registry.persistWalks();
       registry.publishWalks();
@@ -62,11 +63,6 @@ export function createTracking(services) {
       queuedReconciliation = null;
     });
     return queuedReconciliation;
-  }
-
-  function pollTracking() {
-    if (connectivity.getState().isOnline) serverClock.synchronize();
-    reconcileTracking();
   }
 
   async function handleBatch({ samples }) {

@@ -83,9 +83,9 @@ export function createWalkUploader({ api, walk, onProgress, onSessionEnded, onFi
       .filter(({ recordedAtMs }) => !isSessionEnded || recordedAtMs <= endedAtMs)
       .map(({ distanceM, ...record }) => record);
     if (records.length > 0) await sendRecords({ bookingId, streamName, records });
+    if (isStopped) return;
     // An upload is idempotent, so a record that could not be deleted only costs a write after a restart.
-    if (!isStopped)
-      await queue.acknowledge(batch.length).catch(createErrorLogger('Deleting uploaded records'));
+    await queue.acknowledge(batch.length).catch(createErrorLogger('Deleting uploaded records'));
   }
 
   async function uploadAll() {

@@ -21,6 +21,17 @@ const listPoints = (server, booking) => listDocuments(getPointsReference(server,
 const readSession = ({ db }, booking) => getDocument(db.doc(`walkSessions/${booking.id}`));
 const getSummaryHeading = (page) => page.getByRole('heading', { name: 'Walk summary' });
 
+/** `page` is the provider's, on Active walk; `ownerPage` shows Live walk. */
+async function startWatchedWalk(openApp, server) {
+  const { booking, owner, provider } = await seedBooking(server);
+  const [ownerPage, page] = await Promise.all([
+    openApp(owner, getLiveWalkPath(booking.id), METRIC_CONTEXT),
+    openApp(provider, getBookingPath(booking.id), METRIC_CONTEXT),
+  ]);
+  await startWalk(page);
+  return { booking, ownerPage, page };
+}
+
 async function readDistanceM(page) {
   const label = await page.getByRole('group', { name: /^Distance: \d+ m$/ }).getAttribute('aria-label');
   return Number(/\d+/.exec(label)[0]);
@@ -81,12 +92,7 @@ test('acceptance 7: the route grows by 200 m while the walker’s screen is lock
   openApp,
   server,
 }) => {
-  const { booking, owner, provider } = await seedBooking(server);
-  const [ownerPage, page] = await Promise.all([
-    openApp(owner, getLiveWalkPath(booking.id), METRIC_CONTEXT),
-    openApp(provider, getBookingPath(booking.id), METRIC_CONTEXT),
-  ]);
-  await startWalk(page);
+  const { ownerPage, page } = await startWatchedWalk(openApp, server);
   await setScreenLocked(page, true);
   await walkDistance(page, 100);
   await expect.poll(() => readDistanceM(ownerPage)).toBeGreaterThanOrEqual(90);
@@ -126,12 +132,7 @@ test('acceptance 8: End Walk stops sharing and completes the booking, also after
   openApp,
   server,
 }) => {
-  const { booking, owner, provider } = await seedBooking(server);
-  const [ownerPage, page] = await Promise.all([
-    openApp(owner, getLiveWalkPath(booking.id), METRIC_CONTEXT),
-    openApp(provider, getBookingPath(booking.id), METRIC_CONTEXT),
-  ]);
-  await startWalk(page);
+  const { booking, ownerPage, page } = await startWatchedWalk(openApp, server);
   await getButton(page, 'Pee, 0 marked').click();
   await getButton(page, 'Pee, 1 marked').click();
   await walkDistance(page, 60);
@@ -159,12 +160,7 @@ test('acceptance 9: after 2 min offline the owner sees the lost signal, then the
   openApp,
   server,
 }) => {
-  const { booking, owner, provider } = await seedBooking(server);
-  const [ownerPage, page] = await Promise.all([
-    openApp(owner, getLiveWalkPath(booking.id), METRIC_CONTEXT),
-    openApp(provider, getBookingPath(booking.id), METRIC_CONTEXT),
-  ]);
-  await startWalk(page);
+  const { booking, ownerPage, page } = await startWatchedWalk(openApp, server);
   await walkDistance(page, 30);
   await expect.poll(() => readDistanceM(ownerPage)).toBeGreaterThanOrEqual(20);
 
@@ -191,7 +187,12 @@ test('acceptance 9: after 2 min offline the owner sees the lost signal, then the
   await expect(getSummaryHeading(page)).toBeVisible();
   await expect(getNotification(page, SHARING_TITLE)).toHaveCount(0);
   expect(await readSession(server, booking)).toMatchObject({ state: 'active' });
+  await getButton(page, 'Go back').click();
+  const uploadBanner = page.getByRole('button', { name: /^Your last walk is still uploading/ });
+  await expect(uploadBanner).toBeVisible();
+  await auditScreen(page, 'walk-banner-unsent');
   await page.context().setOffline(false);
+  await expect(uploadBanner).toHaveCount(0);
   await expect.poll(async () => (await readSession(server, booking)).state).toBe('ended');
 });
 

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { MARK_TYPES } from '../../../functions/domain/route/walkEvents.js';
 import { colors, radii, sizes, spacing } from '../../styles/theme.js';
-import { MARK_LABELS } from '../../utils/walkLabels.js';
+import { countMarks } from '../../utils/markCounts.js';
 import AppText from '../common/AppText.js';
 import CountBadge from '../common/CountBadge.js';
 import Icon from '../common/Icon.js';
@@ -11,24 +10,20 @@ import Touchable from '../common/Touchable.js';
 function MarkButtons({ events, onMark }) {
   return (
     <View style={styles.row}>
-      {MARK_TYPES.map((type) => {
-        const { name, icon, color } = MARK_LABELS[type];
-        const count = events.filter((event) => event.type === type).length;
-        return (
-          <Touchable
-            key={type}
-            aria-label={`${name}, ${count} marked`}
-            style={styles.button}
-            onPress={() => onMark(type)}
-          >
-            <Icon name={icon} color={color} />
-            <AppText variant="detail" isBold>
-              {name}
-            </AppText>
-            <CountBadge count={count} style={styles.count} />
-          </Touchable>
-        );
-      })}
+      {countMarks(events).map(({ type, name, icon, color, count }) => (
+        <Touchable
+          key={type}
+          aria-label={`${name}, ${count} marked`}
+          style={styles.button}
+          onPress={() => onMark(type)}
+        >
+          <Icon name={icon} color={color} />
+          <AppText variant="detail" isBold>
+            {name}
+          </AppText>
+          <CountBadge count={count} style={styles.count} />
+        </Touchable>
+      ))}
     </View>
   );
 }

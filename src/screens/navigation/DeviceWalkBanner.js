@@ -17,7 +17,7 @@ function describeWalk({ phase, problem, petNames, distanceM }) {
       icon: 'cloud-upload-outline',
       backgroundColor: colors.gradientEnd,
       title: 'Your last walk is still uploading',
-      detail: 'Sharing has stopped. Stay online to finish.',
+      detail: 'Keep Amblepaw open and online to finish.',
     };
   }
   return {

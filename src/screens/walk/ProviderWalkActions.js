@@ -6,6 +6,7 @@ import AppText from '../../components/common/AppText.js';
 import Button from '../../components/common/Button.js';
 import SharingDisclosureDialog from '../../components/walk/SharingDisclosureDialog.js';
 import { useServices } from '../../context/ServicesContext.js';
+import { useDeviceWalk } from '../../hooks/useDeviceWalk.js';
 import { useServerNow } from '../../hooks/useServerNow.js';
 import { useWrite } from '../../hooks/useWrite.js';
 import { spacing } from '../../styles/theme.js';
@@ -17,9 +18,10 @@ function ProviderWalkActions({ booking }) {
   const { tracking } = useServices();
   const navigation = useNavigation();
   const now = useServerNow();
+  const deviceWalk = useDeviceWalk(booking.id);
   const [isDisclosureOpen, setIsDisclosureOpen] = useState(false);
   const [problem, setProblem] = useState(null);
-  const openActiveWalk = () => navigation.navigate('ActiveWalk', { bookingId: booking.id }, { pop: true });
+  const openScreen = (routeName) => navigation.navigate(routeName, { bookingId: booking.id }, { pop: true });
 
   const start = useWrite(async () => {
     setIsDisclosureOpen(false);
@@ -27,11 +29,16 @@ function ProviderWalkActions({ booking }) {
     setProblem(permissionProblem);
     if (permissionProblem) return;
     await tracking.startWalk(booking);
-    openActiveWalk();
+    openScreen('ActiveWalk');
   });
 
+  if (deviceWalk?.phase === 'ended') {
+    return <Button label="Walk summary" icon="map-marker-path" onPress={() => openScreen('WalkSummary')} />;
+  }
   if (booking.status === 'in_progress' && !start.isPending) {
-    return <Button label="Open active walk" icon="map-marker-path" onPress={openActiveWalk} />;
+    return (
+      <Button label="Open active walk" icon="map-marker-path" onPress={() => openScreen('ActiveWalk')} />
+    );
   }
   const errorCode = listTransitions(booking, 'provider', now).find(
     ({ action }) => action === 'startWalk',

@@ -4,8 +4,11 @@ import { createTrackingServices } from '../../../src/tracking/createTrackingServ
 import { createFakeWalkServer, createWalkBooking } from './fakeWalkServer.js';
 import { createMemoryStorage } from './memoryStorage.js';
 
-export const SAMPLE_INTERVAL_MS = 2500;
-export const SPEED_MPS = 1.4;
+/** Matches a phone on which neither the location task nor the service runs. */
+export const TRACKING_STOPPED = { isTaskRegistered: false, serviceContent: null };
+
+const SAMPLE_INTERVAL_MS = 2500;
+const SPEED_MPS = 1.4;
 const ORIGIN = { lat: 45.5, lng: -122.6 };
 
 export const getNorthingM = ({ lat }) => (lat - ORIGIN.lat) * METERS_PER_DEGREE;

@@ -4,12 +4,11 @@ import {
   createFakePhone,
   createWalkingPhone,
   setUpFakePhoneEnvironment,
+  TRACKING_STOPPED,
 } from '../../support/tracking/fakePhone.js';
 import { PROVIDER_ID } from '../../support/tracking/fakeWalkServer.js';
 
 setUpFakePhoneEnvironment();
-
-const STOPPED = { isTaskRegistered: false, serviceContent: null };
 
 const getPointCount = (phone) => phone.server.getSession().points.length;
 const listEventTypes = (phone) => phone.server.getSession().walkEvents.map(({ type }) => type);
@@ -19,7 +18,7 @@ describe('after process death', () => {
   test('a task that is restored with no walk is stopped, and records nothing', async () => {
     const phone = Object.assign(createFakePhone(), { isTaskRegistered: true });
     await phone.walk(10);
-    expect(phone).toMatchObject(STOPPED);
+    expect(phone).toMatchObject(TRACKING_STOPPED);
     expect(phone.storage.entries.size).toBe(0);
     expect(phone.server.requests).toEqual([]);
   });
@@ -30,7 +29,7 @@ describe('after process death', () => {
     await phone.tracking.addMark('poo');
     phone.killProcess();
     await phone.walk(60);
-    expect(phone).toMatchObject(STOPPED);
+    expect(phone).toMatchObject(TRACKING_STOPPED);
     expect(phone.listShownNotifications()).toMatchObject([
       { body: 'Tracking was interrupted. Tap to resume', link: '/bookings/booking-1/active' },
     ]);
@@ -56,7 +55,7 @@ describe('after process death', () => {
     await phone.walk(30);
     expect(phone.getWalk().pendingPointCount).toBe(6);
     await setUser({ id: 'another-user' });
-    expect(phone).toMatchObject(STOPPED);
+    expect(phone).toMatchObject(TRACKING_STOPPED);
     expect([phone.getWalk(), getPointCount(phone)]).toEqual([undefined, 0]);
     await setUser({ id: PROVIDER_ID });
     await advanceTime();
@@ -71,7 +70,7 @@ describe('after process death', () => {
     for (const [key, value] of entries) entries.set(key, value.replace('"version":1', '"version":2'));
     const expectedEntries = new Map(entries);
     await phone.openApp();
-    expect(phone).toMatchObject(STOPPED);
+    expect(phone).toMatchObject(TRACKING_STOPPED);
     expect(entries).toEqual(expectedEntries);
   });
 });

@@ -156,6 +156,19 @@ describe('wrong clocks', () => {
     await expectTrueRoute(phone);
   });
 
+  test('the clock moves forward 1 h offline: the distance stays right, and the times recover online', async () => {
+    const phone = await createWalkingPhone();
+    await phone.setOnline(false);
+    await phone.walk(30);
+    jest.setSystemTime(Date.now() + 3_600_000);
+    await phone.walk(60);
+    await phone.setOnline(true);
+    await phone.walk(60);
+    const { route, distanceM } = phone.getWalk();
+    expect(Math.abs(distanceM - phone.walkedM)).toBeLessThan(TOLERANCE_M);
+    expect(Math.abs(phone.server.getNowMs() - route.lastPoint.recordedAt)).toBeLessThanOrEqual(5000);
+  });
+
   test('one sample dated in the future', async () => {
     const phone = await createWalkingPhone();
     await phone.walk(60);

@@ -3,12 +3,11 @@ import {
   createFakePhone,
   createWalkingPhone,
   setUpFakePhoneEnvironment,
+  TRACKING_STOPPED,
 } from '../../support/tracking/fakePhone.js';
 import { createWalkBooking } from '../../support/tracking/fakeWalkServer.js';
 
 setUpFakePhoneEnvironment();
-
-const STOPPED = { isTaskRegistered: false, serviceContent: null };
 
 async function createOpenPhone(fields) {
   const phone = Object.assign(createFakePhone(), fields);
@@ -34,7 +33,7 @@ test.each([
   const phone = await createOpenPhone(fields);
   expect(await phone.tracking.requestPermissions()).toBe(problem);
   await expect(phone.tracking.startWalk(createWalkBooking())).rejects.toMatchObject({ details: { problem } });
-  expect(phone).toMatchObject(STOPPED);
+  expect(phone).toMatchObject(TRACKING_STOPPED);
   expect(phone.server.getSession()).toBeUndefined();
 });
 
@@ -44,7 +43,7 @@ test.each(['storage.setItem', 'foregroundService.start', 'location.start', 'api.
     const phone = await createOpenPhone();
     phone.beforeCall = (name) => name === failingCallName && Promise.reject(new Error('Injected failure'));
     await expect(phone.tracking.startWalk(createWalkBooking())).rejects.toThrow();
-    expect(phone).toMatchObject(STOPPED);
+    expect(phone).toMatchObject(TRACKING_STOPPED);
     expect(phone.server.getSession()).toBeUndefined();
     expect(await phone.tracking.getSignOutBlocker()).toBeNull();
 
@@ -59,7 +58,7 @@ test('a start whose response is lost is adopted once the session is seen', async
   const phone = await createOpenPhone();
   phone.server.fault = 'lose-response';
   await expect(phone.tracking.startWalk(createWalkBooking())).rejects.toThrow();
-  expect(phone).toMatchObject(STOPPED);
+  expect(phone).toMatchObject(TRACKING_STOPPED);
   phone.server.fault = null;
   phone.killProcess();
   await phone.openApp();

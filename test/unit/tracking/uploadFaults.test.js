@@ -3,6 +3,7 @@ import {
   createWalkingPhone,
   getNorthingM,
   setUpFakePhoneEnvironment,
+  TRACKING_STOPPED,
 } from '../../support/tracking/fakePhone.js';
 import { createFirebaseError } from '../../support/tracking/fakeWalkServer.js';
 
@@ -118,7 +119,7 @@ describe('End Walk', () => {
     expect(await phone.tracking.getSignOutBlocker()).toBe('walk-active');
     const tappedAt = new Date();
     await phone.endWalk();
-    expect(phone).toMatchObject({ isTaskRegistered: false, serviceContent: null });
+    expect(phone).toMatchObject(TRACKING_STOPPED);
     phone.killProcess();
     await advanceTime(3_600_000);
     await phone.openApp();
@@ -136,7 +137,7 @@ describe('an end from another device', () => {
     await phone.walk(30);
     phone.server.endFromAnotherDevice();
     await advanceTime();
-    expect(phone).toMatchObject({ isTaskRegistered: false, serviceContent: null });
+    expect(phone).toMatchObject(TRACKING_STOPPED);
     expectCompleteUpload(phone);
   });
 
@@ -149,7 +150,7 @@ describe('an end from another device', () => {
     await phone.walk(120);
     await phone.setOnline(true);
     const { points } = phone.server.getSession();
-    expect(phone).toMatchObject({ isTaskRegistered: false, serviceContent: null });
+    expect(phone).toMatchObject(TRACKING_STOPPED);
     expect(Math.abs(walkedAtEndM - getNorthingM(points.at(-1)))).toBeLessThan(10);
     expect(Math.max(...listWrittenSeqs(phone))).toBe(points.length - 1);
     expect(phone.getWalk()).toBeUndefined();
@@ -160,7 +161,7 @@ describe('an end from another device', () => {
     await phone.walk(30);
     phone.server.sessions.clear();
     await phone.walk(10);
-    expect(phone).toMatchObject({ isTaskRegistered: false, serviceContent: null });
+    expect(phone).toMatchObject(TRACKING_STOPPED);
     expect([...phone.storage.entries.keys()]).toEqual([]);
   });
 });
