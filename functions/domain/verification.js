@@ -14,7 +14,7 @@ export const PHOTO_NAMES = Object.keys(SUBMISSION_PHOTOS);
 export const IDENTITY_PHOTO_NAMES = ['idImage', 'selfie'];
 
 /** What a provider supplies, in order. `publicPhoto` includes the public name. */
-export const SUBMISSION_PARTS = ['details', ...PHOTO_NAMES];
+const SUBMISSION_PARTS = ['details', ...PHOTO_NAMES];
 
 /** What a verifier confirms before approving. */
 export const CHECKLIST_ITEMS = ['idGenuine', 'faceMatches', 'detailsMatch', 'publicProfileMatches'];

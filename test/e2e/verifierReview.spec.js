@@ -127,8 +127,10 @@ test('reject, resubmit, approve and revoke', async ({ openApp, server }) => {
     const { booking, owner } = await seedBooking(server, {
       provider,
       owner: await seedUser(server, { city }),
+      providerVerifiedAt: new Date(),
     });
     const ownerPage = await openApp(owner, `/bookings/${booking.id}`);
+    await expect(getShownText(ownerPage, 'not a background check')).toBeVisible();
     await page.goto('/verifier/decided');
     await page.getByLabel('Find by public name').fill('elodie m');
     await expect(getButton(page, new RegExp(city))).toHaveCount(2);
