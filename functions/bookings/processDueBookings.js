@@ -1,15 +1,12 @@
 import { subHours } from 'date-fns/subHours';
 import { REQUEST_EXPIRY_HOURS, UNSTARTED_EXPIRY_HOURS } from '../domain/timeWindows.js';
-import { convertSnapshot } from '../domain/documents.js';
 import { STAY_KINDS } from '../domain/pricing.js';
+import { runBatchJob } from '../middleware/defineBatchJob.js';
 import { defineSchedule } from '../middleware/definitions.js';
-import { iteratePages } from '../middleware/documents.js';
 import { reconcilePayment } from '../payments/reconcilePayment.js';
 import { sendCheckInReminder, sendCheckOutReminder } from './bookingNotifications.js';
 import { transitionBooking } from './transitionBooking.js';
 
-// The documents of one page are processed concurrently.
-const PAGE_SIZE = 20;
 // A reminder goes out in this window after the missed time. Its notification id makes it go out once.
 const REMINDER_WINDOW_HOURS = { from: 1, to: 6 };
 
@@ -27,71 +24,52 @@ function listJobs({ db }, now) {
   const windowEnd = subHours(now, REMINDER_WINDOW_HOURS.from);
   return [
     {
-      name: 'expireUnansweredRequests',
       query: db
         .collection('bookings')
         .where('status', '==', 'requested')
         .where('createdAt', '<=', subHours(now, REQUEST_EXPIRY_HOURS)),
-      run: expireBooking,
+      processDocument: expireBooking,
     },
     {
-      name: 'expireEndedRequests',
       query: db.collection('bookings').where('status', '==', 'requested').where('end', '<=', now),
-      run: expireBooking,
+      processDocument: expireBooking,
     },
     {
-      name: 'expireUnstartedBookings',
       query: db
         .collection('bookings')
         .where('status', '==', 'accepted')
         .where('end', '<=', subHours(now, UNSTARTED_EXPIRY_HOURS)),
-      run: expireBooking,
+      processDocument: expireBooking,
     },
     {
-      name: 'sendCheckInReminders',
       query: db
         .collection('bookings')
         .where('status', '==', 'accepted')
         .where('kind', 'in', STAY_KINDS)
         .where('start', '>', windowStart)
         .where('start', '<=', windowEnd),
-      run: sendCheckInReminder,
+      processDocument: sendCheckInReminder,
     },
     {
-      name: 'sendCheckOutReminders',
       query: db
         .collection('bookings')
         .where('status', '==', 'in_progress')
         .where('kind', 'in', STAY_KINDS)
         .where('end', '>', windowStart)
         .where('end', '<=', windowEnd),
-      run: sendCheckOutReminder,
+      processDocument: sendCheckOutReminder,
     },
     {
-      name: 'reconcilePayments',
       query: db.collection('payments').where('dueAt', '<=', now),
-      run: (context, payment) => reconcilePayment(context, payment.id),
+      processDocument: (context, payment) => reconcilePayment(context, payment.id),
     },
   ];
-}
-
-async function runJob(context, { name, query, run }) {
-  async function processSnapshot(snapshot) {
-    try {
-      await run(context, convertSnapshot(snapshot));
-    } catch (error) {
-      context.logger.error(`${name} failed`, { bookingId: snapshot.id, cause: error.message });
-    }
-  }
-
-  for await (const snapshots of iteratePages(query, PAGE_SIZE))
-    await Promise.all(snapshots.map(processSnapshot));
 }
 
 export const processDueBookings = defineSchedule({
   schedule: 'every 5 minutes',
   options: { timeoutSeconds: 300 },
   async handler(context) {
-    for (const job of listJobs(context, context.getNow())) await runJob(context, job);
+    for (const job of listJobs(context, context.getNow())) await runBatchJob(context, job);
   },
 });

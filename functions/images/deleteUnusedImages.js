@@ -16,7 +16,8 @@ async function isPhotoInUse({ db }, transaction, { id, ownerId }) {
   return !pets.empty || profile?.photoUrl === photoUrl;
 }
 
-function deleteImageIfUnused(context, { ref: reference }) {
+function deleteImageIfUnused(context, { id }) {
+  const reference = context.db.doc(`images/${id}`);
   return context.db.runTransaction(async (transaction) => {
     const now = context.getNow();
     const image = await getDocument(reference, transaction);

@@ -1,22 +1,35 @@
+import { convertSnapshot } from '../domain/documents.js';
 import { defineSchedule } from './definitions.js';
 import { iteratePages } from './documents.js';
 
+// An image's id is its link, and Firestore's messages quote ids.
+const redactImageIds = (text) => text.replace(/[0-9a-f]{32}/g, '<imageId>');
+
 /**
- * Defines a scheduled function that awaits `processDocument(context, snapshot)` for each result of
- * `createQuery(context)`. A document that fails is logged and left for the next run.
+ * Awaits `processDocument(context, document)` for each result of `query`, `concurrency` at a time.
+ * A document that fails is logged and left for the next run.
  */
-export const defineBatchJob = ({ createQuery, processDocument }) =>
+export async function runBatchJob(context, { query, processDocument, concurrency = 20 }) {
+  async function processSnapshot(snapshot) {
+    try {
+      await processDocument(context, convertSnapshot(snapshot));
+    } catch (error) {
+      context.logger.error(`${processDocument.name} failed`, {
+        path: redactImageIds(snapshot.ref.path),
+        cause: redactImageIds(error.message),
+      });
+    }
+  }
+
+  for await (const snapshots of iteratePages(query, concurrency)) {
+    await Promise.all(snapshots.map(processSnapshot));
+  }
+}
+
+/** Defines a scheduled function that runs one batch job on the results of `createQuery(context)`. */
+export const defineBatchJob = ({ createQuery, ...job }) =>
   defineSchedule({
     schedule: 'every 15 minutes',
-    options: { timeoutSeconds: 540 },
-    async handler(context) {
-      for await (const snapshots of iteratePages(createQuery(context))) {
-        for (const snapshot of snapshots) {
-          // An image's id is its link, and Firestore's messages quote ids, so only the code is logged.
-          await processDocument(context, snapshot).catch(({ code, name }) =>
-            context.logger.error(`${processDocument.name} failed`, { errorCode: code ?? name }),
-          );
-        }
-      }
-    },
+    options: { timeoutSeconds: 840 },
+    handler: (context) => runBatchJob(context, { ...job, query: createQuery(context) }),
   });

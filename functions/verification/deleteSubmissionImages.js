@@ -3,7 +3,8 @@ import { getDocument } from '../middleware/documents.js';
 import { appendAuditEntry } from './auditLog.js';
 
 /** Deletes the ID image and the selfie of a submission snapshot, and records that once. */
-export function deleteSubmissionImages(context, { ref: reference }) {
+export function deleteSubmissionImages(context, { id }) {
+  const reference = context.db.doc(`verificationSubmissions/${id}`);
   return context.db.runTransaction(async (transaction) => {
     const submission = await getDocument(reference, transaction);
     if (!submission || submission.imagesDeletedAt) return;

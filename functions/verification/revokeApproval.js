@@ -1,5 +1,4 @@
 import { cancelOpenBookings } from '../bookings/cancelOpenBookings.js';
-import { convertSnapshot } from '../domain/documents.js';
 import { DomainError } from '../domain/errors.js';
 import { revocationInputSchema } from '../domain/schemas/verification.js';
 import { defineBatchJob } from '../middleware/defineBatchJob.js';
@@ -55,5 +54,5 @@ export const revokeApproval = defineCallable({
 /** Finishes the revocations whose callable stopped before every open booking was canceled. */
 export const resumeRevocations = defineBatchJob({
   createQuery: ({ db }) => db.collection('verificationReviews').where('isCancellationPending', '==', true),
-  processDocument: (context, review) => completeRevocation(context, convertSnapshot(review)),
+  processDocument: completeRevocation,
 });

@@ -10,7 +10,8 @@ import { useServerNow } from './useServerNow.js';
 
 const CLOCK_INTERVAL_MS = 15_000;
 
-function createDefaultValues({ provider, pets, user, criteria: { petIds, ...periodCriteria }, now }) {
+function createDefaultValues({ provider, pets, user, criteria, now }) {
+  const { petIds, ...periodCriteria } = criteria;
   const { serviceKinds } = provider;
   const kind = serviceKinds.includes(periodCriteria.kind) ? periodCriteria.kind : serviceKinds[0];
   return {
@@ -18,7 +19,14 @@ function createDefaultValues({ provider, pets, user, criteria: { petIds, ...peri
     petIds: selectPetIds(pets, { kind, petIds }),
     pickupDetails: createContactDetailsValues(user.pickupDetails),
     note: '',
+    criteriaKey: Object.keys(criteria).length > 0 ? JSON.stringify(criteria) : null,
   };
+}
+
+/** Criteria other than the draft's, from a new search or Book again, replace all but its typed text. */
+function selectDraftValues(values, { criteriaKey }) {
+  const { pickupDetails, note } = values;
+  return criteriaKey && criteriaKey !== values.criteriaKey ? { pickupDetails, note } : values;
 }
 
 /**
@@ -30,7 +38,12 @@ export function useBookingDraft({ provider, pets, criteria = {} }) {
   const now = useServerNow(CLOCK_INTERVAL_MS);
   const [defaultValues] = useState(() => createDefaultValues({ provider, pets, user, criteria, now }));
   const schema = createBookingFormSchema(provider, pets, now);
-  const form = useDraftForm({ draftName: `booking:${provider.id}`, schema, defaultValues });
+  const form = useDraftForm({
+    draftName: `booking:${provider.id}`,
+    schema,
+    defaultValues,
+    selectRestoredValues: (values) => selectDraftValues(values, defaultValues),
+  });
   const selection = useWatch({ control: form.control, name: 'selection' });
   const { quote, errorCode } = useMemo(
     () => quoteSelection(provider, selection, now),

@@ -1,16 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { createDocumentId } from '../api/requests.js';
 import { useServices } from '../context/ServicesContext.js';
 import { useSessionStore } from '../context/sessionStore.js';
+import { deleteDraft, readDraft, writeDraft } from '../utils/draftStorage.js';
 import { getUserStorageKey } from '../utils/storageKeys.js';
 import { useWrite } from './useWrite.js';
-
-const DRAFT_FORMAT_VERSION = 1;
-
-// A storage failure leaves the form usable, without a draft.
-const logStorageError = (error) => console.warn('Draft storage failed', error);
 
 /**
  * A react-hook-form form whose input survives a failed submission and a restart.
@@ -18,11 +14,19 @@ const logStorageError = (error) => console.warn('Draft storage failed', error);
  * @param {string} options.draftName Unique per form and edited document; constant while mounted.
  * @param {import('zod').ZodType} options.schema
  * @param {object} options.defaultValues JSON values.
+ * @param {(values: object) => object} [options.selectRestoredValues] Chooses what to keep of a saved draft.
  * @param {(values: object, draft: { requestId: string }) => Promise<unknown>} options.onSubmit Receives the
  *   schema's output. `requestId` is stable until the draft is discarded: use it as the new document's id.
  * @param {(result: unknown) => void} [options.onSuccess] Called after the draft is removed.
  */
-export function useDraftForm({ draftName, schema, defaultValues, onSubmit, onSuccess }) {
+export function useDraftForm({
+  draftName,
+  schema,
+  defaultValues,
+  selectRestoredValues = (values) => values,
+  onSubmit,
+  onSuccess,
+}) {
   const { backend, storage } = useServices();
   const [storageKey] = useState(() =>
     getUserStorageKey(useSessionStore.getState().authUser.id, `draft:${draftName}`),
@@ -30,21 +34,19 @@ export function useDraftForm({ draftName, schema, defaultValues, onSubmit, onSuc
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const [draft, setDraft] = useState(null);
 
-  useEffect(() => {
-    storage
-      .getItem(storageKey)
-      .then(JSON.parse)
-      .catch(logStorageError)
-      .then((stored) => {
-        if (stored) form.reset({ ...form.getValues(), ...stored.values }, { keepDefaultValues: true });
-        setDraft({ requestId: stored?.requestId ?? createDocumentId(backend), isRestored: Boolean(stored) });
-      });
-  }, [backend, form, storage, storageKey]);
+  const restoreDraft = useEffectEvent((stored) => {
+    if (stored) {
+      form.reset({ ...defaultValues, ...selectRestoredValues(stored.values) }, { keepDefaultValues: true });
+    }
+    setDraft({ requestId: stored?.requestId ?? createDocumentId(backend), isRestored: Boolean(stored) });
+  });
 
-  function saveDraft() {
-    const stored = { version: DRAFT_FORMAT_VERSION, requestId: draft.requestId, values: form.getValues() };
-    return storage.setItem(storageKey, JSON.stringify(stored)).catch(logStorageError);
-  }
+  useEffect(() => {
+    readDraft(storage, storageKey).then((stored) => restoreDraft(stored));
+  }, [storage, storageKey]);
+
+  const saveDraft = () =>
+    writeDraft(storage, storageKey, { requestId: draft.requestId, values: form.getValues() });
 
   // Only a field change carries `name`; a reset does not.
   useEffect(() =>
@@ -53,7 +55,7 @@ export function useDraftForm({ draftName, schema, defaultValues, onSubmit, onSuc
 
   async function removeDraft() {
     setDraft({ requestId: createDocumentId(backend), isRestored: false });
-    await storage.removeItem(storageKey).catch(logStorageError);
+    await deleteDraft(storage, storageKey);
   }
 
   const { run, isPending } = useWrite(

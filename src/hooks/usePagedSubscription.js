@@ -2,7 +2,10 @@ import { useState } from 'react';
 import { PAGE_SIZE } from '../api/requests.js';
 import { useSubscription } from './useSubscription.js';
 
-/** A live list for PagedList. `subscribe` receives `params` plus `itemLimit`, which `loadMore` raises. */
+/**
+ * A live list for PagedList. `subscribe` receives `params` plus `itemLimit`. A new limit reads every item
+ * again, so `loadMore` doubles it, which keeps the total reads linear in the length of the list.
+ */
 export function usePagedSubscription(subscribe, params, pageSize = PAGE_SIZE) {
   const paramsKey = JSON.stringify(params);
   const [extension, setExtension] = useState(null);
@@ -17,7 +20,7 @@ export function usePagedSubscription(subscribe, params, pageSize = PAGE_SIZE) {
     hasMore,
     isLoadingMore: Boolean(previousData) && !result.data && !result.error,
     loadMore() {
-      if (hasMore) setExtension({ paramsKey, itemLimit: itemLimit + pageSize, previousData: result.data });
+      if (hasMore) setExtension({ paramsKey, itemLimit: 2 * itemLimit, previousData: result.data });
     },
   };
 }

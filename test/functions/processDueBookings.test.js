@@ -68,5 +68,5 @@ test('one run covers several pages and survives a corrupt item', async () => {
   await runSchedulerAt(context, getTime(1));
   const bookings = await Promise.all(seeds.map(({ booking }) => readBooking(context, booking)));
   expect(new Set(bookings.map(({ status }) => status))).toEqual(new Set(['declined']));
-  expect(context.logEntries).toMatchObject([{ severity: 'error', bookingId: corruptBooking.id }]);
+  expect(context.logEntries).toMatchObject([{ severity: 'error', path: `bookings/${corruptBooking.id}` }]);
 });

@@ -22,11 +22,12 @@ function describeMismatch({ displayName }, criteria, selection) {
   return `${displayName} isn’t available when you asked, so we picked the next opening.`;
 }
 
-/** The first of the two booking steps. `criteria` prefill it unless it resumes a draft. */
+/** The first of the two booking steps. `criteria` prefill it unless it resumes a draft made for them. */
 function BookingForm({ provider, pets, criteria, onContinue }) {
   const { config } = useServices();
   const { form, selection, quote, errorCode, now } = useBookingDraft({ provider, pets, criteria });
-  const hasDefaultPeriod = !form.formState.dirtyFields.selection && !form.isRestored;
+  const hasDefaultPeriod =
+    JSON.stringify(selection) === JSON.stringify(form.formState.defaultValues.selection);
   const mismatch = hasDefaultPeriod && quote && describeMismatch(provider, criteria, selection);
   if (!form.isReady) return null;
 
