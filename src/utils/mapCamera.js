@@ -1,10 +1,13 @@
 // Web Mercator, with Mapbox's zoom levels. A world position `{ x, y }` is in units of the equator's length.
 // A camera `{ x, y, zoom }` shows its position at the center of the viewport's area inside `insets`.
 import { convertToRadians, METERS_PER_DEGREE } from '../../functions/domain/geo.js';
+import { getRoundDistance } from './distanceFormat.js';
 
 const TILE_SIZE = 512;
 const MAX_LATITUDE = 85.051;
 const MAX_FIT_ZOOM = 17.5;
+const MAX_SCALE_BAR_WIDTH = 150;
+export const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 export const ZOOM_RANGE = { min: 2, max: 20 };
 
 const clampValue = (value, min, max) => Math.min(max, Math.max(min, value));
@@ -23,6 +26,13 @@ export const unprojectPosition = ({ x, y }) => ({
 
 export const getMetersPerPixel = (lat, zoom) =>
   (360 * METERS_PER_DEGREE * Math.cos(convertToRadians(lat))) / getWorldSize(zoom);
+
+/** Returns the `label` and pixel `width` of the scale bar. */
+export function getMapScale(camera) {
+  const metersPerPixel = getMetersPerPixel(unprojectPosition(camera).lat, camera.zoom);
+  const { label, distanceM } = getRoundDistance(MAX_SCALE_BAR_WIDTH * metersPerPixel);
+  return { label, width: distanceM / metersPerPixel };
+}
 
 export const getViewportCenter = ({ width, height, insets }) => ({
   x: (width + insets.left - insets.right) / 2,

@@ -2,23 +2,23 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { colors, mapColors, radii } from '../../styles/theme.js';
-import { fitCamera, getScreenPoint, getViewportCenter } from '../../utils/mapCamera.js';
+import { fitCamera, getScreenPoint, getViewportCenter, NO_INSETS } from '../../utils/mapCamera.js';
 import MapGrid from './map/MapGrid.js';
 import SvgRouteLines from './map/SvgRouteLines.js';
 import PetAvatar from './PetAvatar.js';
 
 const SIZE = 96;
 // Drawn larger and scaled down, which thins the map's lines in proportion.
-const VIEWPORT = { width: 160, height: 160, insets: { top: 0, right: 0, bottom: 0, left: 0 } };
+const VIEWPORT = { width: 160, height: 160, insets: NO_INSETS };
 const FIT_MARGINS = { horizontal: 22, top: 22, bottom: 22 };
 
 function renderRoute(route, isStale) {
   const camera = fitCamera(route.bounds, VIEWPORT, FIT_MARGINS);
   const { x, y } = getScreenPoint(route.lastVertex, camera, VIEWPORT);
-  const scene = { origin: route.firstVertex, chunks: route.chunks, backdropChunks: [] };
+
   return (
     <>
-      <SvgRouteLines scene={scene} camera={camera} viewport={VIEWPORT} />
+      <SvgRouteLines origin={route.firstVertex} chunks={route.chunks} camera={camera} viewport={VIEWPORT} />
       <Circle
         cx={x}
         cy={y}

@@ -63,11 +63,11 @@ function MapboxCanvas({
         maxZoomLevel={ZOOM_RANGE.max}
         {...(!isManual && { ...cameraStop, animationMode: 'easeTo', animationDuration: MOVE_DURATION_MS })}
       />
-      {scene.backdropChunks.map((chunk) => (
+      {scene.backdropChunks?.map((chunk) => (
         <MapboxChunk key={chunk.id} chunk={chunk} variant="backdrop" />
       ))}
       {scene.position && <MapboxAccuracyCircle position={scene.position} color={positionColor} />}
-      {scene.chunks.map((chunk) => (
+      {[...scene.chunks, scene.headChunk].map((chunk) => (
         <MapboxChunk key={chunk.id} chunk={chunk} variant="route" />
       ))}
       {scene.markers.map((marker) => (

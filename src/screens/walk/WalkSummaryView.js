@@ -36,9 +36,9 @@ function WalkSummaryView({ booking, walk }) {
 
   const details = (
     <>
-      {notice && <Notice {...notice} />}
       <IconText icon="calendar-blank-outline">{formatWalkPeriod(walk, timeZone)}</IconText>
       <WalkFigures figures={listSummaryFigures(walk)} />
+      {notice && <Notice {...notice} />}
       {route?.lastPoint && <ReplayControls walk={walk} replay={replay} timeZone={timeZone} />}
       {booking && <WalkPartyRow booking={booking} />}
       {note ? <WalkNote title={isWalker ? 'Your note' : 'Walker’s note'} note={note} /> : null}

@@ -1,24 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useTween } from '../../../hooks/useTween.js';
-import { getRoundDistance } from '../../../utils/distanceFormat.js';
 import {
+  getMapScale,
   getMetersPerPixel,
   getScreenPoint,
   panCamera,
-  unprojectPosition,
   zoomCamera,
 } from '../../../utils/mapCamera.js';
 import PanZoomSurface from '../../common/PanZoomSurface.js';
-import MapGrid from './MapGrid.js';
 import { MARKER_BOX } from './MapMarker.js';
 import { ACCURACY_OPACITY, MOVE_DURATION_MS } from './mapStyle.js';
 import ScaleBar from './ScaleBar.js';
+import SvgBaseLayer from './SvgBaseLayer.js';
 import SvgRouteLines from './SvgRouteLines.js';
 
-const MAX_SCALE_BAR_WIDTH = 150;
-
-/** Draws a RouteMapFrame's scene on a grid whose cells are as long as the scale bar. */
+/** Draws a RouteMapFrame's scene on a map without streets. */
 function SvgCanvas({
   scene,
   camera: targetCamera,
@@ -29,9 +26,6 @@ function SvgCanvas({
   onCameraMove,
 }) {
   const { value: camera } = useTween(targetCamera, isManual ? 0 : MOVE_DURATION_MS, viewport.width);
-  const metersPerPixel = getMetersPerPixel(unprojectPosition(camera).lat, camera.zoom);
-  const scaleDistance = getRoundDistance(MAX_SCALE_BAR_WIDTH * metersPerPixel);
-  const scaleWidth = scaleDistance.distanceM / metersPerPixel;
   const positionPoint = scene.position && getScreenPoint(scene.position, camera, viewport);
 
   function getMarkerStyle(marker) {
@@ -41,32 +35,28 @@ function SvgCanvas({
 
   return (
     <View accessible role="img" aria-label="Map of the route" style={StyleSheet.absoluteFill}>
-      <Svg width={viewport.width} height={viewport.height}>
-        <MapGrid
-          viewport={viewport}
-          origin={getScreenPoint(scene.origin, camera, viewport)}
-          cellSize={scaleWidth}
-        />
+      <SvgBaseLayer scene={scene} camera={camera} viewport={viewport} />
+      <Svg width={viewport.width} height={viewport.height} style={StyleSheet.absoluteFill}>
         {positionPoint && (
           <Circle
             testID="accuracy-circle"
             cx={positionPoint.x}
             cy={positionPoint.y}
-            r={scene.position.accuracyM / metersPerPixel}
+            r={scene.position.accuracyM / getMetersPerPixel(scene.position.lat, camera.zoom)}
             fill={positionColor}
             fillOpacity={ACCURACY_OPACITY.fill}
             stroke={positionColor}
             strokeOpacity={ACCURACY_OPACITY.stroke}
           />
         )}
-        <SvgRouteLines scene={scene} camera={camera} viewport={viewport} />
+        <SvgRouteLines origin={scene.origin} chunks={[scene.headChunk]} camera={camera} viewport={viewport} />
       </Svg>
       {scene.markers.map((marker) => (
         <View key={marker.id} style={getMarkerStyle(marker)}>
           {renderMarker(marker)}
         </View>
       ))}
-      <ScaleBar label={scaleDistance.label} width={Math.round(scaleWidth)} insets={viewport.insets} />
+      <ScaleBar {...getMapScale(camera)} insets={viewport.insets} />
       <PanZoomSurface
         onPan={(offset) => onCameraMove((previous = camera) => panCamera(previous, offset))}
         onZoom={(zoom) => onCameraMove((previous = camera) => zoomCamera(previous, zoom, viewport))}

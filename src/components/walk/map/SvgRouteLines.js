@@ -16,8 +16,8 @@ function isInView({ south, west, north, east }, camera, viewport) {
   return overlap > -LINE_WIDTHS.casing;
 }
 
-/** Draws the chunks of `scene` that are in view. */
-function SvgRouteLines({ scene: { origin, chunks, backdropChunks }, camera, viewport }) {
+/** Draws the chunks that are in view. `origin` is the route's first vertex. */
+function SvgRouteLines({ origin, chunks, backdropChunks = [], camera, viewport }) {
   const { x, y } = getScreenPoint(origin, camera, viewport);
   const scale = 2 ** (camera.zoom - PATH_ZOOM);
   const gapWidth = LINE_WIDTHS.gap / scale;
@@ -50,7 +50,7 @@ function SvgRouteLines({ scene: { origin, chunks, backdropChunks }, camera, view
         <G strokeOpacity={BACKDROP_OPACITY}>{renderPaths(backdropChunks, 'gaps')}</G>
         {renderPaths(chunks, 'gaps', 'route-gap')}
       </G>
-      <G stroke={colors.surface} strokeWidth={LINE_WIDTHS.casing / scale}>
+      <G stroke={colors.surface} strokeWidth={LINE_WIDTHS.casing / scale} strokeLinecap="butt">
         {renderPaths(chunks, 'segments')}
       </G>
       {renderPaths(chunks, 'segments', 'route-line')}

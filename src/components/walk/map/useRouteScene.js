@@ -28,16 +28,18 @@ export function useRouteScene({ route, events, isEnded, replayTimeMs }) {
   const liveTarget = route.lastVertex && !isEnded ? { timeMs: route.lastVertex.timeMs } : null;
   const { value: liveTime, progress } = useTween(liveTarget, MOVE_DURATION_MS);
   const timeMs = liveTime?.timeMs ?? replayTimeMs ?? Infinity;
-  const { chunks, position } = useMemo(() => clipRoute(route, timeMs), [route, timeMs]);
-  if (!position) return null;
+  const clippedRoute = useMemo(() => clipRoute(route, timeMs), [route, timeMs]);
+  if (!clippedRoute) return null;
 
+  const { chunks, headChunk, position } = clippedRoute;
   const isAtEnd = timeMs === Infinity;
   const marks = listMarkMarkers(route, events).filter((mark) => mark.timeMs <= (replayTimeMs ?? Infinity));
   const recentMarkType = marks.findLast((mark) => mark.timeMs > timeMs - RECENT_MARK_MS)?.type;
   return {
     origin: route.firstVertex,
     chunks,
-    backdropChunks: isEnded ? route.chunks : [],
+    headChunk,
+    backdropChunks: isEnded ? route.chunks : undefined,
     position: isAtEnd ? null : position,
     moveProgress: progress,
     markers: [
