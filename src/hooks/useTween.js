@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Animated, Easing } from 'react-native';
 import { shallow } from 'zustand/shallow';
+import { useIsAppActive } from './useIsAppActive.js';
 
 const EASING = Easing.inOut(Easing.quad);
 
@@ -9,9 +10,11 @@ const interpolateFields = (from, to, progress) =>
 
 /**
  * Eases an object of numbers from its current value to `target`. Returns `{ value, progress }`.
- * A change from or to null, with a `durationMs` of 0 or with a new `resetKey` applies at once.
+ * A change from or to null, with a `durationMs` of 0 or with a new `resetKey` applies at once. So does one in
+ * the background, where a walk keeps animation frames running.
  */
 export function useTween(target, durationMs, resetKey) {
+  const isAppActive = useIsAppActive();
   const [tween, setTween] = useState({ from: null, to: target, progress: 1, resetKey });
   const { from, to, progress } = tween;
 
@@ -35,7 +38,7 @@ export function useTween(target, durationMs, resetKey) {
   const isReset = resetKey !== tween.resetKey;
   if (!isReset && shallow(target, to) && (durationMs > 0 || !from)) return { value, progress };
 
-  const isAnimated = !isReset && value !== null && target !== null && durationMs > 0;
+  const isAnimated = isAppActive && !isReset && value !== null && target !== null && durationMs > 0;
   setTween({ from: isAnimated ? value : null, to: target, progress: isAnimated ? 0 : 1, resetKey });
   return isAnimated ? { value, progress: 0 } : { value: target, progress: 1 };
 }

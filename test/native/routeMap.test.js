@@ -32,9 +32,17 @@ const getShapes = () =>
 const isSvgRouteShown = () => screen.queryAllByTestId('route-line').length > 0;
 const expectCoordinate = ({ lat, lng }) => [expect.closeTo(lng, 7), expect.closeTo(lat, 7)];
 
-async function renderMap({ accessToken = 'pk.test', route = buildRoute(POINTS), ...props } = {}) {
+async function renderMap({
+  accessToken = 'pk.test',
+  isAppActive = true,
+  route = buildRoute(POINTS),
+  ...props
+} = {}) {
   const RouteMap = createRouteMap({ accessToken });
-  const services = { connectivity: createStore(() => ({ isOnline: true })) };
+  const services = {
+    connectivity: createStore(() => ({ isOnline: true })),
+    appState: { isActive: () => isAppActive, subscribe: () => () => {} },
+  };
   const createElement = (currentRoute) => (
     <ServicesContext value={services}>
       <RouteMap route={currentRoute} insets={INSETS} {...props} />
@@ -46,9 +54,9 @@ async function renderMap({ accessToken = 'pk.test', route = buildRoute(POINTS), 
   if (getMapView()) act(() => getMapView().children[0].props.onLayout(LAYOUT_EVENT));
   return {
     ...services,
-    showRoute(nextRoute) {
+    showRoute(nextRoute, elapsedMs = 1000) {
       screen.rerender(createElement(nextRoute));
-      act(() => jest.advanceTimersByTime(1000));
+      act(() => jest.advanceTimersByTime(elapsedMs));
     },
   };
 }
@@ -165,4 +173,15 @@ test('a new point resends only the last chunk, and the camera follows until a ge
   fireEvent.press(screen.getByLabelText('Show whole route'));
   const { west, east } = model.getSnapshot().bounds;
   expect(getCameraCenter()[0]).toBeCloseTo((west + east) / 2, 7);
+});
+
+test.each([
+  ['is halfway after half of its move', true, 0.5],
+  ['moves at once while the app is in the background', false, 1],
+])('the position %s', async (_, isAppActive, expectedFraction) => {
+  const [from, to] = POINTS;
+  const { showRoute } = await renderMap({ route: buildRoute([from]), isAppActive });
+  showRoute(buildRoute([from, to]), 400);
+  const [, lat] = JSON.parse(getShapes()['walk-accuracy']).coordinates;
+  expect((lat - from.lat) / (to.lat - from.lat)).toBeCloseTo(expectedFraction, 1);
 });

@@ -60,6 +60,19 @@ test('a 12 h walk with a point every 2.5 s and 500 marks fills less than a third
   expect(decodeSummary(session).route.lastPoint.recordedAt).toEqual(points.at(-1).recordedAt);
 });
 
+test('a walk left running for 10 days fits, with its exact distance and only its real gap', () => {
+  const points = createSamplePoints(172_800, { startedAt: STARTED_AT }).filter(
+    ({ seq }) => seq < 102 || seq > 120,
+  );
+  const liveRoute = buildRoute(points);
+  const session = createSession(points);
+  expect(Buffer.byteLength(JSON.stringify(session))).toBeLessThan(MAX_DOCUMENT_BYTES / 2);
+  expect(session.distanceM).toBe(liveRoute.distanceM);
+  const { gaps, lastPoint } = decodeSummary(session).route;
+  expect(gaps).toEqual([{ startMs: getTimeMs(505), endMs: getTimeMs(605) }]);
+  expect(lastPoint.recordedAt).toEqual(points.at(-1).recordedAt);
+});
+
 test.each([
   ['a late upload', listSamples(10, 600, { receivedSeconds: 900 }), 600, 100],
   ['a gap of 60 s', [...listSamples(0, 300), ...listSamples(360, 600)], 600, 90],

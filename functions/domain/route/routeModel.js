@@ -37,6 +37,8 @@ const EMPTY_ROUTE = {
   lastOutage: null,
 };
 
+export const hasGapBetween = (from, to) => to.recordedAt - from.recordedAt > MAX_POINT_INTERVAL_MS;
+
 function appendPoint(route, point) {
   const { lat, lng, accuracyM, recordedAt } = point;
   const { lastPoint, lastVertex } = route;
@@ -46,7 +48,8 @@ function appendPoint(route, point) {
   const stepM = getDistanceM(lastPoint, point);
   const intervalMs = Math.max(0, recordedAt - lastPoint.recordedAt);
   const isMoving = stepM >= (MIN_MOVING_SPEED_MPS * intervalMs) / 1000;
-  const isAfterGap = intervalMs > MAX_POINT_INTERVAL_MS;
+  // The points of a stored summary may be downsampled, so they state it themselves.
+  const isAfterGap = point.isAfterGap ?? hasGapBetween(lastPoint, point);
   const distanceM = route.distanceM + stepM;
   return {
     ...route,

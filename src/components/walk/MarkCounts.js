@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { MARK_TYPES } from '../../../functions/domain/route/walkEvents.js';
 import { colors, radii, spacing } from '../../styles/theme.js';
-import { MARK_LABELS } from '../../utils/walkLabels.js';
+import { countMarks } from '../../utils/markCounts.js';
 import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';
 
@@ -9,21 +8,17 @@ import Icon from '../common/Icon.js';
 function MarkCounts({ events }) {
   return (
     <View style={styles.row}>
-      {MARK_TYPES.map((type) => {
-        const { name, icon, color } = MARK_LABELS[type];
-        const count = events.filter((event) => event.type === type).length;
-        return (
-          <View key={type} accessible role="group" aria-label={`${name}: ${count}`} style={styles.count}>
-            <Icon name={icon} size={18} color={count > 0 ? color : colors.outline} />
-            <AppText variant="detail" color="textSecondary">
-              {name}
-            </AppText>
-            <AppText variant="detail" isBold>
-              {count}
-            </AppText>
-          </View>
-        );
-      })}
+      {countMarks(events).map(({ type, name, icon, color, count }) => (
+        <View key={type} accessible role="group" aria-label={`${name}: ${count}`} style={styles.count}>
+          <Icon name={icon} size={18} color={count > 0 ? color : colors.outline} />
+          <AppText variant="detail" color="textSecondary">
+            {name}
+          </AppText>
+          <AppText variant="detail" isBold>
+            {count}
+          </AppText>
+        </View>
+      ))}
     </View>
   );
 }

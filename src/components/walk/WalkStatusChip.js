@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement.js';
 import { colors, floatingShadow, spacing, tones } from '../../styles/theme.js';
 import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';
@@ -7,6 +8,7 @@ const ICON_BOX_SIZE = 32;
 
 /** `tone` is a key of `tones`. Only a change of `title` is announced, because `detail` may tick. */
 function WalkStatusChip({ tone, icon, title, detail }) {
+  useVoiceOverAnnouncement(title);
   return (
     <View testID="walk-status" style={styles.chip}>
       <View style={[styles.icon, { backgroundColor: tones[tone].foreground }]}>

@@ -4,6 +4,7 @@ import IconButton from '../../common/IconButton.js';
 
 const getButtonProps = (isActive) => ({
   'aria-pressed': isActive,
+  accessibilityState: { selected: isActive },
   color: isActive ? colors.onPrimary : colors.primary,
   style: [styles.button, isActive && styles.activeButton],
 });
