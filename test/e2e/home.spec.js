@@ -121,7 +121,13 @@ test('Home opens on a running walk, and a past walk offers Update payment and Bo
   await expect(page.getByRole('heading', { name: 'Update payment' })).toBeVisible();
   await getButton(page, 'Go back').click();
 
+  // An abandoned draft gives its typed text to Book again, but not its period.
+  const bookingUrl = page.url();
+  await page.goto(`/providers/${parties.provider.id}/book`);
+  await page.getByLabel('Note (optional)').fill('Towel by the door');
+  await page.goto(bookingUrl);
   await getButton(page, 'Book again').click();
+  await expect(page.getByLabel('Note (optional)')).toHaveValue('Towel by the door');
   await expect(getPicker(page, 'Start time')).toContainText('9:30 AM');
   await expect(getPicker(page, 'Length')).toContainText('1 h 30 min');
   await expect(page.getByRole('checkbox', { name: 'Biscuit' })).toBeChecked();

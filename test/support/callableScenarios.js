@@ -1,5 +1,4 @@
 // A valid call of every callable, for the callable matrix and the callable benchmark.
-import { randomUUID } from 'node:crypto';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
 import sharp from 'sharp';
 import { POINT_INTERVAL_MS } from '../../dev/seed/sampleRoute.js';
