@@ -37,12 +37,13 @@ const createNativeProject = (platform) => ({
   ],
 });
 
-// These reach the emulators, so the Firebase SDKs resolve to their Node builds, which need no transform.
+// These reach the emulators through the CommonJS builds of the Firebase SDKs, which need no transform.
 const createScreensProject = (platform) => ({
   ...createNativeProject(platform),
   displayName: `screens-${platform}`,
   testMatch: ['<rootDir>/test/screens/**/*.test.js'],
   testEnvironment: '<rootDir>/test/support/native/NetworkEnvironment.js',
+  resolver: '<rootDir>/test/support/native/webChannelResolver.cjs',
   transformIgnorePatterns: createIgnorePatterns(NATIVE_PACKAGES),
 });
 

@@ -21,10 +21,9 @@ import { Linking, Platform } from 'react-native';
  * @property {() => Promise<LocationAccess>} checkAccess Shows no prompt.
  * @property {() => Promise<LocationAccess>} requestAccess Shows the system prompts that are still needed.
  * @property {() => Promise<void>} start Registers the task, or restarts the updates of a registered one.
- *   Rejects unless access is `granted`.
+ *   Rejects unless access is `granted`. The task stays registered after process death and a reboot, but does
+ *   not always resume its updates.
  * @property {() => Promise<void>} stop Idempotent.
- * @property {() => Promise<boolean>} isRegistered Stays true after process death, a reboot or a revoked
- *   permission, so it does not imply that samples arrive.
  * @property {(handler: (batch: LocationBatch) => Promise<void>) => void} setBatchHandler Call it while the
  *   entry module loads. Handler calls can overlap; a headless runtime lives until the handler settles.
  * @property {(access: LocationAccess) => Promise<void>} openSettings Opens the page that corrects `access`.
@@ -78,14 +77,12 @@ async function start() {
   await Location.startLocationUpdatesAsync(TASK_NAME, TASK_OPTIONS);
 }
 
-const isRegistered = () => Location.hasStartedLocationUpdatesAsync(TASK_NAME);
-
 async function stop() {
   try {
     await Location.stopLocationUpdatesAsync(TASK_NAME);
   } catch (error) {
     // The native call rejects if the task is not registered.
-    if (await isRegistered()) throw error;
+    if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) throw error;
   }
 }
 
@@ -122,7 +119,6 @@ export function createLocation() {
     requestAccess,
     start,
     stop,
-    isRegistered,
     openSettings,
     setBatchHandler(handler) {
       handleBatch = handler;

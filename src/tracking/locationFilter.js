@@ -3,8 +3,6 @@ import { createPointSelector } from './filter/pointSelector.js';
 import { createPositionSmoother } from './filter/positionSmoother.js';
 import { isUsableSample } from './filter/samples.js';
 
-export { MAX_ACCURACY_M } from './filter/samples.js';
-
 /**
  * @typedef {{ timestampMs: number, lat: number, lng: number, accuracyM: number }} FilteredPoint
  * @typedef {FilteredPoint & { speedMps: number | null }} LocationSample

@@ -10,7 +10,15 @@ import { findBareStrings, loadDeviceApp } from '../support/native/deviceApp.js';
 import { createTestContext } from '../support/testContext.js';
 
 // The browser tests share this project, and with it the verifier queue. Hooks run in order of declaration.
-afterAll(() => server.db.doc(`verificationSubmissions/${documents.submission.id}`).delete());
+afterAll(async () => {
+  const rejection = {
+    submissionId: documents.submission.id,
+    status: 'rejected',
+    reason: 'id_unreadable',
+    staffNote: '',
+  };
+  await server.callAs(users.verifier, 'decideSubmission', rejection);
+});
 
 const server = createTestContext({ projectId: PROJECT_ID });
 const { phone, disconnectFirestore, fireEvent, openApp, reportLayout, waitFor } = loadDeviceApp();

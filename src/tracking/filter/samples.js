@@ -1,4 +1,4 @@
-export const MAX_ACCURACY_M = 50;
+const MAX_ACCURACY_M = 50;
 
 /** After an interval this long, the previous velocity no longer predicts the position. */
 export const GAP_S = 10;
