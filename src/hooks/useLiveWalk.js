@@ -41,7 +41,10 @@ function useConnectionCheck(bookingId, route, signal) {
   return isRequired ? CONNECTIONS_BY_CHECK_STATUS[status] : 'connected';
 }
 
-/** Everything that the owner sees of a walk before and while it runs. `session` is null before the start. */
+/**
+ * Everything that the owner sees of a walk before and while it runs. `session` is null before the start, and
+ * `distanceM` until the route has loaded.
+ */
 export function useLiveWalk(booking) {
   const bookingId = booking.id;
   const now = useServerNow(1000);
@@ -56,12 +59,14 @@ export function useLiveWalk(booking) {
   const isListening = isOnline && listenerConnection === 'connected';
   const checkedConnection = useConnectionCheck(bookingId, route, isListening ? signal : null);
   const connection = isListening ? checkedConnection : listenerConnection;
+  const liveDistanceM = isEnabled && !isListening && !route.lastPoint ? null : route.distanceM;
 
   return {
     session,
     route,
     events,
     now,
+    distanceM: session?.endedAt ? session.distanceM : liveDistanceM,
     elapsedMs: session ? (session.endedAt ?? now) - session.startedAt : 0,
     status: { ...signal, state: getLiveWalkState({ booking, signal, isOnline, connection }) },
   };

@@ -108,7 +108,7 @@ const DESCRIPTIONS = {
     tone: 'completed',
     icon: 'calendar-remove',
     title: 'This walk won’t take place',
-    detail: 'See the booking for details',
+    detail: 'Tap Details to see why',
   }),
 };
 

@@ -9,10 +9,10 @@ function getEndTime(booking, session, now) {
 }
 
 /** The figures of Live walk before, during and after the walk. */
-export function listLiveFigures({ booking, session, route, now, elapsedMs }) {
+export function listLiveFigures({ booking, session, now, distanceM, elapsedMs }) {
   const { label, date } = getEndTime(booking, session, now);
   return [
-    { label: 'Distance', value: formatDistance(session?.endedAt ? session.distanceM : route.distanceM) },
+    { label: 'Distance', value: distanceM === null ? '–' : formatDistance(distanceM) },
     { label: 'Time', value: formatTimer(elapsedMs) },
     { label, value: formatTime(date, booking.timeZone) },
   ];

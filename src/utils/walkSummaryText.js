@@ -9,7 +9,7 @@ export function describeCoverage({ route, report: { coveragePercent } }) {
       tone: 'warning',
       icon: 'map-marker-off',
       title: 'No route was recorded',
-      detail: 'The phone had no GPS during this walk',
+      detail: 'The walker’s phone sent no location',
     };
   }
   const title = `${coveragePercent}% of the walk recorded`;

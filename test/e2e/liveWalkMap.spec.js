@@ -100,4 +100,13 @@ test('the map follows a walk across the 180th meridian and yields to gestures', 
     }).toPass();
     await auditScreen(page, 'live-walk-overview');
   });
+
+  await test.step('on a wide window the map also extends behind the card', async () => {
+    await page.setViewportSize({ width: 1280, height: 800 });
+    await expect(async () => {
+      const { x, width } = await getShownElement(page, 'route-map').locator('svg').first().boundingBox();
+      expect(x).toBeLessThanOrEqual(0);
+      expect(x + width).toBeGreaterThanOrEqual(1280);
+    }).toPass();
+  });
 });

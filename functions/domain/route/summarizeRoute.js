@@ -4,11 +4,11 @@ import { buildRoute, hasGapBetween } from './routeModel.js';
 
 const SUMMARY_FORMAT_VERSION = 1;
 const COORDINATE_DECIMALS = 6;
-const MAX_UNSAMPLED_POINT_COUNT = 40_000;
+const MAX_STORED_POINT_COUNT = 40_000;
 
 // A walk that was left running for days must still fit. Its last point and the ends of its gaps are kept.
 function downsamplePoints(points) {
-  const stride = Math.ceil(points.length / MAX_UNSAMPLED_POINT_COUNT);
+  const stride = Math.ceil(points.length / MAX_STORED_POINT_COUNT);
   const flaggedPoints = points.map((point, index) => ({
     ...point,
     isAfterGap: index > 0 && hasGapBetween(points[index - 1], point),

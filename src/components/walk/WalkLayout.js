@@ -33,7 +33,7 @@ function WalkLayout({ mapProps, status, footer, children }) {
       <View style={isWide ? StyleSheet.absoluteFill : styles.map}>
         <RouteMap {...mapProps} insets={insets} />
       </View>
-      <View style={[styles.card, isWide ? styles.wideCard : styles.bottomCard]}>
+      <View style={[styles.card, isWide ? styles.wideCard : [styles.bottomCard, footer && styles.tallCard]]}>
         <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
@@ -57,7 +57,8 @@ const styles = StyleSheet.create({
   },
   map: { flex: 1, marginBottom: -CARD_RADIUS },
   card: { ...floatingShadow, overflow: 'hidden', backgroundColor: colors.surface },
-  bottomCard: { maxHeight: '58%', borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
+  bottomCard: { maxHeight: '50%', borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
+  tallCard: { maxHeight: '58%' },
   wideCard: { width: WIDE_CARD_WIDTH, flexShrink: 1, margin: spacing.medium, borderRadius: CARD_RADIUS },
   content: { gap: spacing.medium, padding: spacing.medium },
   footer: {

@@ -1,9 +1,20 @@
+import { useLayoutEffect } from 'react';
 import AsyncContent from '../../components/common/AsyncContent.js';
+import Button from '../../components/common/Button.js';
 import { useWalkBooking } from '../../hooks/useWalkBooking.js';
 import LiveWalkView from './LiveWalkView.js';
 
-function LiveWalkScreen({ route }) {
-  const result = useWalkBooking(route.params.bookingId);
+function LiveWalkScreen({ navigation, route }) {
+  const { bookingId } = route.params;
+  const result = useWalkBooking(bookingId);
+
+  useLayoutEffect(() => {
+    const openBooking = () => navigation.navigate('BookingDetail', { bookingId }, { pop: true });
+    navigation.setOptions({
+      headerRight: () => <Button label="Details" variant="text" onPress={openBooking} />,
+    });
+  }, [bookingId, navigation]);
+
   return <AsyncContent result={result}>{(booking) => <LiveWalkView booking={booking} />}</AsyncContent>;
 }
 

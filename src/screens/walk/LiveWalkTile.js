@@ -15,7 +15,7 @@ import { describeLiveWalkStatus, isPositionCurrent } from '../../utils/liveWalkS
 /** A running walk on the owner's Home. */
 function LiveWalkTile({ booking }) {
   const navigation = useNavigation();
-  const { route, status, elapsedMs } = useLiveWalk(booking);
+  const { route, status, distanceM, elapsedMs } = useLiveWalk(booking);
   const { tone, icon, title } = describeLiveWalkStatus(status, booking);
   return (
     <Card style={styles.card} onPress={() => navigation.navigate('LiveWalk', { bookingId: booking.id })}>
@@ -33,7 +33,7 @@ function LiveWalkTile({ booking }) {
       </View>
       <View style={styles.footer}>
         <AppText variant="detail" color="onPrimary" style={styles.figures}>
-          {formatDistance(route.distanceM)} · {formatDuration(elapsedMs)}
+          {distanceM !== null && `${formatDistance(distanceM)} · ${formatDuration(elapsedMs)}`}
         </AppText>
         <AppText color="onPrimary" isBold>
           Watch live

@@ -15,24 +15,20 @@ import WalkPartyRow from './WalkPartyRow.js';
 
 function LiveWalkView({ booking }) {
   const navigation = useNavigation();
-  const { session, status, now, elapsedMs, ...liveRoute } = useLiveWalk(booking);
+  const { session, status, now, distanceM, elapsedMs, ...liveRoute } = useLiveWalk(booking);
   const { route, events } = useStoredRoute(session) ?? liveRoute;
   const isEnded = status.state === 'ended';
-  const params = { bookingId: booking.id };
-  const footers = {
-    ended: <Button label="View summary" onPress={() => navigation.replace('WalkSummary', params)} />,
-    cancelled: <Button label="View booking" onPress={() => navigation.popTo('BookingDetail', params)} />,
-  };
+  const openSummary = () => navigation.popTo('WalkSummary', { bookingId: booking.id });
 
   return (
     <WalkLayout
       mapProps={{ route, events, isEnded, pet: booking.pets[0], isStale: !isPositionCurrent(status) }}
       status={<WalkStatusChip {...describeLiveWalkStatus(status, booking)} />}
-      footer={footers[status.state]}
+      footer={isEnded && <Button label="View summary" onPress={openSummary} />}
     >
       <WalkPartyRow booking={booking} />
       {status.state !== 'cancelled' && (
-        <WalkFigures figures={listLiveFigures({ booking, session, route, now, elapsedMs })} />
+        <WalkFigures figures={listLiveFigures({ booking, session, now, distanceM, elapsedMs })} />
       )}
       {session?.state === 'active' && <WalkProgress fraction={elapsedMs / (booking.end - booking.start)} />}
       {session && <MarkCounts events={events} />}

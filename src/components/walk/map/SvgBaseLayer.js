@@ -11,7 +11,8 @@ const SNAP_PIXELS = 128;
 function SvgBaseLayer({ scene: { origin, chunks, backdropChunks }, camera, viewport }) {
   const worldSize = getWorldSize(camera.zoom);
   const center = getViewportCenter(viewport);
-  const [width, height] = [viewport.width + SNAP_PIXELS, viewport.height + SNAP_PIXELS];
+  const width = 2 * Math.max(center.x, viewport.width - center.x) + SNAP_PIXELS;
+  const height = 2 * Math.max(center.y, viewport.height - center.y) + SNAP_PIXELS;
   const [x, y] = [camera.x, camera.y].map(
     (value) => (Math.round((value * worldSize) / SNAP_PIXELS) * SNAP_PIXELS) / worldSize,
   );
