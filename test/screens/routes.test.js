@@ -11,13 +11,13 @@ import { createTestContext } from '../support/testContext.js';
 
 // The browser tests share this project, and with it the verifier queue. Hooks run in order of declaration.
 afterAll(async () => {
-  const rejection = {
-    submissionId: documents.submission.id,
+  const submissionId = documents.submission.id;
+  await server.callAs(users.verifier, 'openSubmission', { submissionId });
+  await server.callAs(users.verifier, 'decideSubmission', {
+    submissionId,
     status: 'rejected',
     reason: 'id_unreadable',
-    staffNote: '',
-  };
-  await server.callAs(users.verifier, 'decideSubmission', rejection);
+  });
 });
 
 const server = createTestContext({ projectId: PROJECT_ID });
