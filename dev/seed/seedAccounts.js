@@ -1,5 +1,6 @@
 // Builders of stored documents, for the sample data, the tests and the benchmarks.
 import { randomUUID } from 'node:crypto';
+import { INITIAL_USER_FIELDS } from '../../functions/domain/accounts.js';
 import { normalizeCity } from '../../functions/domain/city.js';
 import { SERVICE_UNITS } from '../../functions/domain/pricing.js';
 
@@ -12,12 +13,7 @@ export async function seedUser({ db, auth, getNow }, { id = randomUUID(), ...fie
     googleSub: email,
     displayName: 'Alex Morgan',
     city: 'Portland',
-    isProvider: false,
-    isVerifier: false,
-    notificationsEnabled: true,
-    pushToken: null,
-    pickupDetails: null,
-    homeDetails: null,
+    ...INITIAL_USER_FIELDS,
     createdAt: getNow(),
     ...fields,
   };

@@ -1,3 +1,4 @@
+import { INITIAL_USER_FIELDS } from '../domain/accounts.js';
 import { DomainError } from '../domain/errors.js';
 import { userProfileSchema } from '../domain/schemas/account.js';
 import { defineCallable } from '../middleware/definitions.js';
@@ -19,12 +20,7 @@ export const createAccount = defineCallable({
       transaction.create(reference, {
         ...input,
         googleSub: googleAccount.uid,
-        isProvider: false,
-        isVerifier: false,
-        notificationsEnabled: true,
-        pushToken: null,
-        pickupDetails: null,
-        homeDetails: null,
+        ...INITIAL_USER_FIELDS,
         createdAt: getNow(),
       });
     });

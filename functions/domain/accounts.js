@@ -5,3 +5,12 @@ export const DELETION_TIMEOUT_SECONDS = 300;
 
 /** `user` is a users document, or null if there is none. */
 export const isActiveUser = (user) => Boolean(user) && !user.deletionStartedAt;
+
+export const INITIAL_USER_FIELDS = {
+  isProvider: false,
+  isVerifier: false,
+  notificationsEnabled: true,
+  pushToken: null,
+  pickupDetails: null,
+  homeDetails: null,
+};

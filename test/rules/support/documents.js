@@ -1,6 +1,7 @@
 // The stored state against which every rules case runs. User ids equal the actor names.
 import { subHours } from 'date-fns/subHours';
 import { serverTimestamp } from 'firebase/firestore';
+import { INITIAL_USER_FIELDS } from '../../../functions/domain/accounts.js';
 
 const NOW = new Date();
 const PARTIES = { ownerId: 'owner', providerId: 'provider' };
@@ -11,12 +12,7 @@ export const USER = {
   googleSub: 'sub',
   displayName: 'Alex',
   city: 'Oslo',
-  isProvider: false,
-  isVerifier: false,
-  notificationsEnabled: true,
-  pushToken: null,
-  pickupDetails: null,
-  homeDetails: null,
+  ...INITIAL_USER_FIELDS,
 };
 
 export const PET = {
