@@ -3,6 +3,11 @@ import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 
 // A date key is a calendar date as "yyyy-MM-dd"; a time of day is "HH:mm".
 
+// Hermes on iOS knows these zones only by their former names, which every runtime accepts.
+const FORMER_ZONE_NAMES = { 'Asia/Kolkata': 'Asia/Calcutta', 'Europe/Kyiv': 'Europe/Kiev' };
+
+export const getIntlZoneName = (timeZone) => FORMER_ZONE_NAMES[timeZone] ?? timeZone;
+
 const formatters = new Map();
 
 // date-fns-tz formats through the device's own zone, which shifts times inside that zone's DST gap.
@@ -10,7 +15,10 @@ export function getZonedParts(date, timeZone) {
   if (!formatters.has(timeZone)) {
     const digits = '2-digit';
     const fields = { year: 'numeric', month: digits, day: digits, hour: digits, minute: digits };
-    formatters.set(timeZone, new Intl.DateTimeFormat('en-US', { timeZone, hourCycle: 'h23', ...fields }));
+    formatters.set(
+      timeZone,
+      new Intl.DateTimeFormat('en-US', { timeZone: getIntlZoneName(timeZone), hourCycle: 'h23', ...fields }),
+    );
   }
   const [month, day, year, hour, minute] = formatters.get(timeZone).format(date).match(/\d+/g);
   return { dateKey: `${year}-${month}-${day}`, timeOfDay: `${hour}:${minute}` };
@@ -22,7 +30,7 @@ export const getTimeOfDay = (date, timeZone) => getZonedParts(date, timeZone).ti
 
 /** Returns the instant at which clocks in `timeZone` show `timeOfDay` on `dateKey`. */
 export const createZonedDate = (dateKey, timeOfDay, timeZone) =>
-  fromZonedTime(`${dateKey}T${timeOfDay}:00`, timeZone);
+  fromZonedTime(`${dateKey}T${timeOfDay}:00`, getIntlZoneName(timeZone));
 
 /** Returns 0 for Sunday to 6 for Saturday. */
 export const getWeekday = (dateKey) => new Date(dateKey).getUTCDay();

@@ -14,7 +14,7 @@ export async function runBatchJob(context, { query, processDocument, concurrency
     try {
       await processDocument(context, convertSnapshot(snapshot));
     } catch (error) {
-      context.logger.error(`${processDocument.name} failed`, {
+      context.logger.error('processDocument failed', {
         path: redactImageIds(snapshot.ref.path),
         cause: redactImageIds(error.message),
       });

@@ -1,6 +1,6 @@
 // The only module that formats dates, times and durations. `timeZone` defaults to the device's.
 import { millisecondsInMinute } from 'date-fns/constants';
-import { getDateKey, getTimeOfDay } from '../../functions/domain/zonedTime.js';
+import { getDateKey, getIntlZoneName, getTimeOfDay } from '../../functions/domain/zonedTime.js';
 
 const FORMAT_OPTIONS = {
   time: { timeStyle: 'short' },
@@ -17,7 +17,13 @@ const formatters = new Map();
 function formatInZone(formatName, date, timeZone) {
   const key = `${formatName}:${timeZone}`;
   if (!formatters.has(key)) {
-    formatters.set(key, new Intl.DateTimeFormat(undefined, { ...FORMAT_OPTIONS[formatName], timeZone }));
+    formatters.set(
+      key,
+      new Intl.DateTimeFormat(undefined, {
+        ...FORMAT_OPTIONS[formatName],
+        timeZone: getIntlZoneName(timeZone),
+      }),
+    );
   }
   return formatters.get(key).format(date);
 }
@@ -26,7 +32,7 @@ const padTwoDigits = (value) => String(value).padStart(2, '0');
 
 export const getDeviceTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
 
-// Hermes on iOS accepts some zone names, such as Asia/Kolkata, only after reporting them as the device's.
+// Hermes on iOS accepts some zone names only after reporting them as the device's.
 getDeviceTimeZone();
 
 /** "3:05 PM" */

@@ -82,7 +82,7 @@ test('resumeAccountDeletions completes stalled deletions, also after one that fa
   const runningUser = await seedUser(context, { deletionStartedAt: context.getNow() });
   await resumeAccountDeletions.run(createStripeOutageContext());
   expect(context.logEntries).toContainEqual(
-    expect.objectContaining({ severity: 'error', userId: failingUser.id }),
+    expect.objectContaining({ severity: 'error', path: `users/${failingUser.id}` }),
   );
   expect(await Promise.all([failingUser, stalledUser, runningUser].map(hasAuthUser))).toEqual([
     true,

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import HeaderBar from '../../components/navigation/HeaderBar.js';
 import OfflineBanner from '../../components/navigation/OfflineBanner.js';
+import ScreenErrorBoundary from '../../components/navigation/ScreenErrorBoundary.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { colors } from '../../styles/theme.js';
 import DeviceWalkBanner from './DeviceWalkBanner.js';
@@ -27,7 +28,9 @@ function ScreenFrame({ navigation, route, options, isTab, children }) {
         </HeaderBar>
         {isFocused && <DeviceWalkBanner navigation={navigation} route={route} />}
         {isFocused && hasOfflineBanner && <OfflineBanner />}
-        <View style={styles.content}>{children}</View>
+        <View style={styles.content}>
+          <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+        </View>
       </SafeAreaView>
     </KeyboardAvoidingView>
   );
