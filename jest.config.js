@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 const ESM_PACKAGES = ['p-timeout'];
 const NATIVE_PACKAGES = [
   ...ESM_PACKAGES,
@@ -13,7 +15,7 @@ const NATIVE_PACKAGES = [
 
 const createIgnorePatterns = (packages) => [`/node_modules/(?!${packages.join('|')})`];
 
-const createNodeProject = (name, options) => ({
+const createNodeProject = (name) => ({
   displayName: name,
   testEnvironment: 'node',
   roots: ['<rootDir>/test'],
@@ -22,7 +24,6 @@ const createNodeProject = (name, options) => ({
     '\\.js$': ['babel-jest', { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] }],
   },
   transformIgnorePatterns: createIgnorePatterns(ESM_PACKAGES),
-  ...options,
 });
 
 const createNativeProject = (platform) => ({
@@ -48,6 +49,7 @@ const createScreensProject = (platform) => ({
 });
 
 export default {
+  maxWorkers: Math.min(3, availableParallelism()),
   testTimeout: 120_000,
   projects: [
     createNodeProject('unit'),

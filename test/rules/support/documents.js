@@ -1,6 +1,6 @@
 // The stored state against which every rules case runs. User ids equal the actor names.
 import { subHours } from 'date-fns/subHours';
-import { serverTimestamp } from 'firebase/firestore';
+import { serverTimestamp } from 'firebase/firestore/lite';
 import { INITIAL_USER_FIELDS } from '../../../functions/domain/accounts.js';
 
 const NOW = new Date();

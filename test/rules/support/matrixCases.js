@@ -1,5 +1,5 @@
 // Every collection × operation × actor. An operation that a row does not list is denied to everyone.
-import { serverTimestamp } from 'firebase/firestore';
+import { serverTimestamp } from 'firebase/firestore/lite';
 import {
   createMessage,
   POINT,

@@ -1,19 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import { deleteApp, initializeApp } from 'firebase/app';
 import {
   collection,
+  connectFirestoreEmulator,
   deleteDoc,
   doc,
-  getDocFromServer,
-  getDocsFromServer,
+  getDoc,
+  getDocs,
+  getFirestore,
   query,
   setDoc,
   setLogLevel,
   updateDoc,
   where,
   writeBatch,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { HOST, PORTS } from '../../../dev/environment.js';
 import { CONDITION_CASES } from './conditionCases.js';
 import { STORED_DOCUMENTS } from './documents.js';
@@ -25,11 +28,9 @@ export const RULES_SOURCE = readFileSync('firestore.rules', 'utf8');
 export const CASES = [...MATRIX_CASES, ...CONDITION_CASES];
 
 const OPERATIONS = {
-  get: (firestore, path) => getDocFromServer(doc(firestore, path)),
+  get: (firestore, path) => getDoc(doc(firestore, path)),
   list: (firestore, path, filter) =>
-    getDocsFromServer(
-      query(collection(firestore, path), ...(filter ? [where(filter[0], '==', filter[1])] : [])),
-    ),
+    getDocs(query(collection(firestore, path), ...(filter ? [where(filter[0], '==', filter[1])] : []))),
   create: (firestore, path, data) => setDoc(doc(firestore, path), data),
   update: (firestore, path, data) => updateDoc(doc(firestore, path), data),
   delete: (firestore, path) => deleteDoc(doc(firestore, path)),
@@ -42,28 +43,34 @@ export const isWrite = ({ operation }) => operation !== 'get' && operation !== '
 const describeCase = ({ actor, operation, path, variant, isAllowed }) =>
   `${actor} must ${isAllowed ? '' : 'not '}${operation} ${path} ${JSON.stringify(variant ?? {}).slice(0, 80)}`;
 
+// The emulator's token that bypasses the rules.
+const ADMIN_TOKEN = 'owner';
+
+// The Lite SDK sends plain requests; the emulator occasionally corrupts a gRPC Listen stream.
+function createClient(projectId, mockUserToken) {
+  const firestore = getFirestore(initializeApp({ projectId }, randomUUID()));
+  connectFirestoreEmulator(firestore, HOST, PORTS.firestore, { mockUserToken });
+  return firestore;
+}
+
 /** Loads `rules` into a new emulator project that holds STORED_DOCUMENTS. */
 export async function createRulesHarness(rules) {
-  const environment = await initializeTestEnvironment({
-    projectId: `demo-${randomUUID().slice(0, 8)}`,
-    firestore: { rules, host: HOST, port: PORTS.firestore },
-  });
-  const clients = { signedOut: environment.unauthenticatedContext().firestore() };
+  const projectId = `demo-${randomUUID().slice(0, 8)}`;
+  await initializeTestEnvironment({ projectId, firestore: { rules, host: HOST, port: PORTS.firestore } });
+  const clients = { signedOut: createClient(projectId), admin: createClient(projectId, ADMIN_TOKEN) };
 
   /** Writes `documents` with the rules disabled; an undefined value deletes its path. */
-  const storeDocuments = (documents) =>
-    environment.withSecurityRulesDisabled((context) => {
-      const firestore = context.firestore();
-      const batch = writeBatch(firestore);
-      for (const [path, data] of Object.entries(documents)) {
-        if (data) batch.set(doc(firestore, path), data);
-        else batch.delete(doc(firestore, path));
-      }
-      return batch.commit();
-    });
+  function storeDocuments(documents) {
+    const batch = writeBatch(clients.admin);
+    for (const [path, data] of Object.entries(documents)) {
+      if (data) batch.set(doc(clients.admin, path), data);
+      else batch.delete(doc(clients.admin, path));
+    }
+    return batch.commit();
+  }
 
   async function isRequestAllowed({ actor, operation, path, data }) {
-    clients[actor] ??= environment.authenticatedContext(actor).firestore();
+    clients[actor] ??= createClient(projectId, { sub: actor });
     try {
       await OPERATIONS[operation](clients[actor], path, data);
     } catch (error) {
@@ -77,7 +84,7 @@ export async function createRulesHarness(rules) {
   await storeDocuments(STORED_DOCUMENTS);
   return {
     storeDocuments,
-    close: () => environment.cleanup(),
+    close: () => Promise.all(Object.values(clients).map(({ app }) => deleteApp(app))),
     /** Describes the first of `cases` whose outcome is not the expected one, or returns null. */
     async findViolation(cases) {
       for (const accessCase of cases) {
