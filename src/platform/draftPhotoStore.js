@@ -31,6 +31,9 @@ export const draftPhotoStore = {
   },
 
   async deletePhotos({ keptDraftId } = {}) {
+    // expo-image-picker leaves its capture here if the system kills the app while the camera is open.
+    const pickerDirectory = new Directory(Paths.cache, 'ImagePicker');
+    if (!keptDraftId && pickerDirectory.exists) pickerDirectory.delete();
     const rootDirectory = getRootDirectory();
     if (!rootDirectory.exists) return;
     for (const draftDirectory of rootDirectory.list()) {

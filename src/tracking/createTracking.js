@@ -43,6 +43,8 @@ export function createTracking(services) {
     // In parallel, so that slow storage cannot delay the stop, nor a slow stop the saving of the end.
     await Promise.all([starter.isAwaitingServer() || locationTask.stop(), registry.persistWalks()]);
     registry.publishWalks();
+    // An unreadable stored walk may be active, and its scheduled warning tells the walker.
+    if (!registry.isLoaded()) return;
     await cancelWalkNotifications(localNotifications).catch(createErrorLogger('Cancelling notifications'));
   }
 

@@ -80,6 +80,7 @@ export function createWalkRegistry({ applyChange, ...services }) {
     async loadWalks() {
       if (!isLoaded) await openStoredWalks().catch(createErrorLogger('Reading the stored walks'));
     },
+    isLoaded: () => isLoaded,
     openWalk,
     getWalk: (bookingId) => listWalks().find((walk) => walk.bookingId === bookingId),
     findWalk: (phase) => listWalks().find((walk) => walk.hasPhase(phase)),

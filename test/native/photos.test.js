@@ -85,6 +85,7 @@ test('draftPhotoStore replaces a photo, and deletes every draft except the kept 
   expect(await draftPhotoStore.loadPhoto('earlier', 'selfie')).toBeNull();
   expect(await draftPhotoStore.loadPhoto('current', 'selfie')).toBe('data:3');
 
+  photoSystem.files.set('/cache/ImagePicker/abandoned.jpg', 'capture');
   await draftPhotoStore.deletePhotos();
   expect(photoSystem.files.size).toBe(0);
 });

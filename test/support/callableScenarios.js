@@ -11,7 +11,7 @@ import { createPaymentMethodId } from '../../dev/testCards.js';
 import { CHECKLIST_ITEMS } from '../../functions/domain/verification.js';
 import { seedBookingRequest } from './bookingRequests.js';
 
-const seedMany = (count, seed) => Promise.all(Array.from({ length: count }, seed));
+const seedRecords = (count, seed) => Promise.all(Array.from({ length: count }, seed));
 const seedApplicant = (context) => seedProvider(context, { profile: { verification: 'none' } });
 
 async function seedWalkBooking(context, { pointCount, ...options }) {
@@ -30,7 +30,7 @@ function createBookingScenario({ party, status, bookingFields, input, ...scenari
     ...scenario,
     async seed(context, { size = 1, state = status }) {
       const owner = await seedProvider(context);
-      const pets = await seedMany(size, () => seedPet(context, { owner }));
+      const pets = await seedRecords(size, () => seedPet(context, { owner }));
       const { booking, provider } = await seedBooking(context, {
         owner,
         pets,
@@ -78,7 +78,7 @@ function createSubmissionScenario({ status, input, ...scenario }) {
         status: state,
         verifier: caller,
       });
-      await seedMany(size, () => seedBooking(context, { provider }));
+      await seedRecords(size, () => seedBooking(context, { provider }));
       return { caller, otherParty: provider, input: { submissionId, ...input } };
     },
   };
@@ -89,7 +89,7 @@ const PAYOUT_SCENARIO = {
   usualSize: [1, 'payouts'],
   async seed(context, { size = 1 }) {
     const provider = await seedProvider(context);
-    await seedMany(size, () => seedBooking(context, { provider, status: 'completed' }));
+    await seedRecords(size, () => seedBooking(context, { provider, status: 'completed' }));
     await seedPayoutAccount(context, provider);
     return { caller: provider, input: {} };
   },
@@ -126,7 +126,7 @@ export const CALLABLE_SCENARIOS = {
     usualSize: [2, 'walks'],
     async seed(context, { size = 1, state = 'completed' }) {
       const owner = await seedUser(context);
-      await seedMany(size, () => seedWalkBooking(context, { owner, status: state, pointCount: 120 }));
+      await seedRecords(size, () => seedWalkBooking(context, { owner, status: state, pointCount: 120 }));
       return { caller: owner, input: { acknowledgedEarningsMinor: 0 } };
     },
   },
@@ -144,7 +144,7 @@ export const CALLABLE_SCENARIOS = {
       const { owner, provider, input } = await seedBookingRequest(context, {
         profile: { verification: state },
       });
-      const pets = await seedMany(size, () => seedPet(context, { owner }));
+      const pets = await seedRecords(size, () => seedPet(context, { owner }));
       return { caller: owner, otherParty: provider, input: { ...input, petIds: pets.map(({ id }) => id) } };
     },
   },

@@ -22,7 +22,7 @@ export function createHeadlessApp() {
     const { createTrackingServices } = jest.requireActual(trackingPath);
     jest.doMock(trackingPath, () => ({
       createTrackingServices: (adapters) =>
-        createTrackingServices({ ...adapters, api: server.connect(adapters.connectivity) }),
+        createTrackingServices({ ...adapters, api: server.createClientApi(adapters.connectivity) }),
     }));
     jest.doMock('@react-native-async-storage/async-storage', () => storage);
     jest.doMock('../../../src/platform/routeMap.js', () => ({ createRouteMap: () => null }));

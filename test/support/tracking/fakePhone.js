@@ -75,7 +75,7 @@ function startProcess(phone, apiOverrides) {
   phone.appProcess = appProcess;
   const { connectivity } = appProcess;
   const { subscribeToAuthUser, subscribeToWalkSession, createDocumentId, ...api } =
-    phone.server.connect(connectivity);
+    phone.server.createClientApi(connectivity);
   const services = Object.fromEntries(
     Object.entries({ ...createAndroidServices(phone), api }).map(([name, service]) => [
       name,

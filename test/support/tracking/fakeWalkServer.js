@@ -73,7 +73,7 @@ export function createFakeWalkServer() {
   const listeners = new Set();
   let idCount = 0;
 
-  function execute(name, request) {
+  function executeRequest(name, request) {
     server.requests.push({ name, ...request });
     const result = handlers[name](request, server.getNowMs());
     server.onRequest?.();
@@ -82,22 +82,24 @@ export function createFakeWalkServer() {
   }
 
   /** Returns the `api` of one process. As in the SDK, a write without a connection stays pending. */
-  function connect(connectivity) {
+  function createClientApi(connectivity) {
     const pendingWrites = [];
     const isConnected = () => connectivity.getState().isOnline && server.fault !== 'stall';
 
-    async function send(name, request) {
+    async function sendRequest(name, request) {
       if (!isConnected() || server.fault === 'fail') throw createFirebaseError('functions/internal');
-      const result = execute(name, request);
+      const result = executeRequest(name, request);
       if (server.fault === 'lose-response') throw createFirebaseError('functions/deadline-exceeded');
       return result;
     }
 
     return {
-      ...Object.fromEntries(Object.keys(handlers).map((name) => [name, (request) => send(name, request)])),
+      ...Object.fromEntries(
+        Object.keys(handlers).map((name) => [name, (request) => sendRequest(name, request)]),
+      ),
       async writeRecords(request) {
         while (!isConnected()) await new Promise((resolve) => pendingWrites.push(resolve));
-        return send('writeRecords', request);
+        return sendRequest('writeRecords', request);
       },
       resetNetwork() {
         pendingWrites.splice(0).forEach((resume) => resume());
@@ -122,10 +124,10 @@ export function createFakeWalkServer() {
     fault: null,
     requests: [],
     sessions,
-    connect,
+    createClientApi,
     getNowMs: () => Date.now(),
     getSession: (bookingId = 'booking-1') => sessions.get(bookingId),
-    endFromAnotherDevice: (bookingId = 'booking-1') => execute('endWalk', { bookingId }),
+    endFromAnotherDevice: (bookingId = 'booking-1') => executeRequest('endWalk', { bookingId }),
   };
   return server;
 }

@@ -104,13 +104,13 @@ const scheduleArbitrary = fc
   )
   .map((parts) => parts.flat());
 
-async function recoverAndEnd(world) {
-  const { phone } = world;
+async function recoverAndEnd(testContext) {
+  const { phone } = testContext;
   phone.beforeCall = () => {};
   phone.server.fault = null;
   await phone.setOnline(false);
   await phone.setOnline(true);
-  await STEPS.end(world);
+  await STEPS.end(testContext);
   await advanceTime(300_000);
   // A start that never reached the server is removed at the next launch.
   if (phone.server.getSession()) return;
@@ -140,13 +140,13 @@ function assertInvariants({ phone, observer }) {
       `seq=${seq} repeats a sample`,
     );
   }
-  const leftovers = [
+  const remainingResources = [
     phone.isTaskRegistered,
     phone.serviceContent,
     ...phone.storage.entries.keys(),
     ...phone.notifications.keys(),
   ];
-  assert.equal(JSON.stringify(leftovers.filter(Boolean)), '[]');
+  assert.equal(JSON.stringify(remainingResources.filter(Boolean)), '[]');
 }
 
 test('1,000 schedules of crash, restart, offline and lost acknowledgement keep every invariant', async () => {
@@ -154,13 +154,13 @@ test('1,000 schedules of crash, restart, offline and lost acknowledgement keep e
   const property = fc.asyncProperty(scheduleArbitrary, async (schedule) => {
     jest.clearAllTimers();
     const phone = createFakePhone();
-    const world = { phone, observer: createObserver(phone) };
+    const testContext = { phone, observer: createObserver(phone) };
     for (const [name, argument] of schedule) {
-      await STEPS[name](world, argument);
+      await STEPS[name](testContext, argument);
       await advanceTime();
     }
-    await recoverAndEnd(world);
-    assertInvariants(world);
+    await recoverAndEnd(testContext);
+    assertInvariants(testContext);
     storedPointCount += phone.server.getSession()?.points.length ?? 0;
   });
   await fc.assert(property, { seed: 20270301, numRuns: SCHEDULE_COUNT, includeErrorInReport: true });
