@@ -11,7 +11,7 @@ import { seedWalk } from './seedWalk.js';
 const WALK_NOTE = 'Biscuit made two friends at the park and had a good drink. Paws wiped!';
 
 // Provider, owner's name, pet's name, kind, stars, text.
-const PAST_CARE = [
+const COMPLETED_BOOKING_ROWS = [
   [
     'walker',
     'Dana Whitfield',
@@ -47,7 +47,10 @@ export async function seedSampleData(context) {
   const now = context.getNow();
   const accounts = await seedSampleAccounts(context);
 
-  for (const [index, [providerName, displayName, petName, kind, stars, text]] of PAST_CARE.entries()) {
+  for (const [
+    index,
+    [providerName, displayName, petName, kind, stars, text],
+  ] of COMPLETED_BOOKING_ROWS.entries()) {
     const owner = await seedUser(context, { displayName });
     const pets = [await seedPet(context, { owner, name: petName })];
     const start = getPastMorning(now, 3 + 2 * index);

@@ -64,9 +64,9 @@ export async function seedSubmission(context, options) {
   await callAs(provider, submitIdentity, input);
   if (status !== 'pending') {
     const decidingVerifier = verifier ?? (await seedUser(context, { isVerifier: true }));
-    const grounds = status === 'approved' ? { checklist: CHECKLIST_ITEMS } : { reason };
+    const decisionFields = status === 'approved' ? { checklist: CHECKLIST_ITEMS } : { reason };
     await callAs(decidingVerifier, openSubmission, { submissionId });
-    await callAs(decidingVerifier, decideSubmission, { submissionId, status, ...grounds });
+    await callAs(decidingVerifier, decideSubmission, { submissionId, status, ...decisionFields });
   }
   provider.profile = await getDocument(context.db.doc(`providerProfiles/${provider.id}`));
   return getDocument(context.db.doc(`verificationSubmissions/${submissionId}`));

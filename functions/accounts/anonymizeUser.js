@@ -1,11 +1,10 @@
 import { DELETED_USER_NAME } from '../domain/accounts.js';
 import { iteratePages } from '../middleware/documents.js';
-import { updateMatches } from './writeMatches.js';
+import { updateMatches } from '../middleware/writeMatches.js';
 
 const CONCURRENT_BOOKING_COUNT = 25;
 const ANONYMOUS_PET = { name: 'Pet', breed: null, weightKg: null, notes: null, photoUrl: null };
 const ANONYMOUS_NOTIFICATION = {
-  actorId: null,
   title: 'Booking update',
   body: 'The other person has deleted their account. Any upcoming booking with them is canceled.',
 };

@@ -7,7 +7,7 @@ import { deleteVerificationData } from '../verification/deleteVerificationData.j
 import { deleteWalkRoutes } from '../walks/deleteWalkRoutes.js';
 import { anonymizeUser } from './anonymizeUser.js';
 import { hasBookingInProgress } from './userBookings.js';
-import { deleteMatches } from './writeMatches.js';
+import { deleteMatches } from '../middleware/writeMatches.js';
 
 const CANCELLATION_REASON = 'account_deleted';
 

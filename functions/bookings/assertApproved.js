@@ -1,11 +1,8 @@
 import { DomainError } from '../domain/errors.js';
-import { getDocument } from '../middleware/documents.js';
 
-/** Reads the profile inside `transaction`, so that a concurrent revocation cannot be missed. */
-export async function getApprovedProfile({ db }, providerId, transaction) {
-  const profile = await getDocument(db.doc(`providerProfiles/${providerId}`), transaction);
+/** Read `profile` inside the transaction, so that a concurrent revocation cannot be missed. */
+export function assertApproved(profile) {
   if (profile?.verification !== 'approved') {
-    throw new DomainError('provider-not-verified', `providerId=${providerId} lacks verification=approved`);
+    throw new DomainError('provider-not-verified', `The provider has verification=${profile?.verification}`);
   }
-  return profile;
 }

@@ -16,7 +16,7 @@ export async function cancelOpenBookings(context, { userId, role, reason }) {
       ? db.collection('bookings').where('ownerId', '==', userId).where('status', 'in', OPEN_STATUSES)
       : db.collection('bookings').where('providerId', '==', userId).where('status', 'in', OPEN_STATUSES);
 
-  async function cancelIfOpen({ id: bookingId }) {
+  async function cancelBookingIfOpen({ id: bookingId }) {
     try {
       await transitionBooking(context, { bookingId, action: 'cancel', userId: null, reason });
     } catch (error) {
@@ -25,5 +25,5 @@ export async function cancelOpenBookings(context, { userId, role, reason }) {
   }
 
   for await (const snapshots of iteratePages(query, PAGE_SIZE))
-    await Promise.all(snapshots.map(cancelIfOpen));
+    await Promise.all(snapshots.map(cancelBookingIfOpen));
 }

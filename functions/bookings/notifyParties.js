@@ -22,7 +22,7 @@ export async function notifyParties(context, booking, { type, eventIndex = 0, ow
     link: getBookingPath(bookingId),
   };
   await Promise.all([
-    owner && sendNotification(context, ownerId, { ...defaults, actorId: providerId, ...owner }),
-    provider && sendNotification(context, providerId, { ...defaults, actorId: ownerId, ...provider }),
+    owner && sendNotification(context, ownerId, { ...defaults, ...owner }),
+    provider && sendNotification(context, providerId, { ...defaults, ...provider }),
   ]);
 }

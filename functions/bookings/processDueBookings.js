@@ -70,6 +70,10 @@ export const processDueBookings = defineSchedule({
   schedule: 'every 5 minutes',
   options: { timeoutSeconds: 300 },
   async handler(context) {
-    for (const job of listJobs(context, context.getNow())) await runBatchJob(context, job);
+    for (const job of listJobs(context, context.getNow())) {
+      await runBatchJob(context, job).catch((error) =>
+        context.logger.error('runBatchJob failed', { cause: error.message }),
+      );
+    }
   },
 });

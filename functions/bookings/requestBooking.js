@@ -1,25 +1,28 @@
 import { isDeepStrictEqual } from 'node:util';
 import { isActiveUser } from '../domain/accounts.js';
 import { checkBookingPeriod } from '../domain/bookingPeriod.js';
-import { convertSnapshot } from '../domain/documents.js';
 import { DomainError } from '../domain/errors.js';
 import { bookingRequestSchema } from '../domain/schemas/booking.js';
 import { paymentMethodIdSchema } from '../domain/schemas/payment.js';
 import { defineCallable } from '../middleware/definitions.js';
-import { getDocument } from '../middleware/documents.js';
+import { getDocument, getDocuments } from '../middleware/documents.js';
 import { authorizeOnSession } from '../payments/authorizeOnSession.js';
+import { assertApproved } from './assertApproved.js';
 import { createBookingFields, writeContactDetails } from './bookingDocuments.js';
 import { notifyBookingStatus } from './bookingNotifications.js';
-import { getApprovedProfile } from './getApprovedProfile.js';
 
 const getBookingReference = ({ db }, bookingId) => db.doc(`bookings/${bookingId}`);
 
 async function getParticipants(context, transaction, { ownerId, providerId, petIds }) {
   if (ownerId === providerId)
     throw new DomainError('self-booking', 'providerId equals the uid of the caller');
-  const paths = [`users/${ownerId}`, `users/${providerId}`, ...petIds.map((petId) => `pets/${petId}`)];
-  const snapshots = await transaction.getAll(...paths.map((path) => context.db.doc(path)));
-  const [owner, provider, ...pets] = snapshots.map(convertSnapshot);
+  const paths = [
+    `users/${ownerId}`,
+    `users/${providerId}`,
+    `providerProfiles/${providerId}`,
+    ...petIds.map((petId) => `pets/${petId}`),
+  ];
+  const [owner, provider, profile, ...pets] = await getDocuments(context.db, paths, transaction);
   if (!isActiveUser(owner))
     throw new DomainError('account-missing', 'The account of the caller is being deleted');
   if (!isActiveUser(provider)) {
@@ -28,7 +31,8 @@ async function getParticipants(context, transaction, { ownerId, providerId, petI
   if (pets.some((pet) => pet?.ownerId !== ownerId)) {
     throw new DomainError('pet-not-found', 'petIds contains a pet that the caller does not own');
   }
-  return { owner, provider, pets, profile: await getApprovedProfile(context, providerId, transaction) };
+  assertApproved(profile);
+  return { owner, provider, pets, profile };
 }
 
 function createCheckedBooking(

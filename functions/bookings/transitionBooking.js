@@ -1,20 +1,30 @@
 import { DomainError } from '../domain/errors.js';
-import { FINAL_STATUSES, getPartyRole, isActionApplied, listTransitions } from '../domain/transitions.js';
-import { getDocument } from '../middleware/documents.js';
+import {
+  FINAL_STATUSES,
+  getPartyRole,
+  isActionApplied,
+  listTransitions,
+  TRANSITIONS,
+} from '../domain/transitions.js';
+import { getDocument, getDocuments } from '../middleware/documents.js';
 import { getPayment, queueOperation, savePayment } from '../payments/paymentRecord.js';
 import { createPayout } from '../payments/payouts.js';
 import { reconcilePayment } from '../payments/reconcilePayment.js';
+import { assertApproved } from './assertApproved.js';
 import { notifyBookingStatus } from './bookingNotifications.js';
-import { getApprovedProfile } from './getApprovedProfile.js';
 
 const TIMESTAMP_FIELDS = { accepted: 'acceptedAt', in_progress: 'startedAt', completed: 'completedAt' };
 
-/** Reads a booking. `userId` must be one of its parties, or null for the system; others get `not-found`. */
-export async function getPartyBooking({ db }, { bookingId, userId }, transaction) {
-  const booking = await getDocument(db.doc(`bookings/${bookingId}`), transaction);
+/** `userId` must be one of the booking's parties, or null for the system; others get `not-found`. */
+function assertParty(booking, { bookingId, userId }) {
   if (!booking || (userId !== null && !getPartyRole(booking, userId))) {
     throw new DomainError('not-found', `The caller has no booking with bookingId=${bookingId}`);
   }
+}
+
+export async function getPartyBooking({ db }, request, transaction) {
+  const booking = await getDocument(db.doc(`bookings/${request.bookingId}`), transaction);
+  assertParty(booking, request);
   return booking;
 }
 
@@ -30,26 +40,22 @@ function findTransition(booking, actor, action, now) {
   return transition;
 }
 
-// Unlike Promise.all, it leaves no read running, and the order of `promises` decides between rejections.
-async function awaitAllSettled(promises) {
-  await Promise.allSettled(promises);
-  return Promise.all(promises);
-}
-
 async function applyTransition(context, transaction, request) {
   const { bookingId, action, userId, reason, allowsRepeat, extendTransaction } = request;
   const reference = context.db.doc(`bookings/${bookingId}`);
   const now = context.getNow();
-  const booking = await getPartyBooking(context, { bookingId, userId }, transaction);
+  // Only the provider takes an action that needs approval, so one request reads both documents.
+  const needsProfile = TRANSITIONS.some((row) => row.action === action && row.needsApproval);
+  const paths = needsProfile ? [reference.path, `providerProfiles/${userId}`] : [reference.path];
+  const [booking, profile] = await getDocuments(context.db, paths, transaction);
+  assertParty(booking, request);
   const actor = userId ? getPartyRole(booking, userId) : 'system';
   if (allowsRepeat && isActionApplied(booking, actor, action)) return booking;
 
   const transition = findTransition(booking, actor, action, now);
-  const [, payment] = await awaitAllSettled([
-    transition.needsApproval && getApprovedProfile(context, booking.providerId, transaction),
-    transition.paymentOperation && getPayment(context, bookingId, transaction),
-    extendTransaction?.(transaction, booking),
-  ]);
+  if (transition.needsApproval) assertApproved(profile);
+  const payment = transition.paymentOperation && (await getPayment(context, bookingId, transaction));
+  await extendTransaction?.(transaction, booking);
 
   const changes = { status: transition.target, statusReason: reason ?? transition.reason ?? null };
   if (transition.target in TIMESTAMP_FIELDS) changes[TIMESTAMP_FIELDS[transition.target]] = now;

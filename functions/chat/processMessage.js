@@ -63,7 +63,6 @@ export const processMessage = defineCreateTrigger({
       title: delivery.senderName,
       body: preview,
       link: getChatPath(bookingId),
-      actorId: message.senderId,
       bookingId,
     });
   },

@@ -1,13 +1,13 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { isAvailableThroughout } from './availability.js';
 import { LIMITS } from './limits.js';
+import { countUnits } from './pricing.js';
 import { countNights } from './zonedTime.js';
 
 function checkLength({ kind, start, end, timeZone }) {
   if (kind === 'walk') return end - start > LIMITS.walkHours * millisecondsInHour ? 'walk-too-long' : null;
-  const nightCount = countNights({ start, end, timeZone });
-  if (kind === 'boarding' && nightCount === 0) return 'boarding-without-night';
-  const unitCount = kind === 'boarding' ? nightCount : nightCount + 1;
+  const unitCount = countUnits({ kind, start, end, timeZone });
+  if (unitCount === 0) return 'boarding-without-night';
   return unitCount <= LIMITS.stayDays ? null : 'stay-too-long';
 }
 

@@ -13,6 +13,8 @@ const UNIT_COUNTERS = {
   daycare: (period) => countNights(period) + 1,
 };
 
+export const countUnits = (period) => UNIT_COUNTERS[period.kind](period);
+
 /** Returns the fee, rounded half up, and the provider's net amount for `priceMinor`. */
 export function splitPrice(priceMinor) {
   const feeMinor = Math.floor((priceMinor * FEE_PERCENT + 50) / 100);
@@ -28,7 +30,7 @@ export function calculatePrice({ kind, unitPriceMinor, start, end, timeZone }) {
     throw new RangeError(`unitPriceMinor must be a positive integer; received ${unitPriceMinor}`);
   }
   if (!(end > start)) throw new RangeError(`end must be after start; received start=${start}, end=${end}`);
-  const unitCount = UNIT_COUNTERS[kind]({ start, end, timeZone });
+  const unitCount = countUnits({ kind, start, end, timeZone });
   if (unitCount === 0) {
     throw new RangeError(`boarding must span a night in ${timeZone}; received start=${start}, end=${end}`);
   }

@@ -19,7 +19,7 @@ function checkStartWindow(booking, now) {
 
 /** Every status change of a booking. `needsApproval` rows require an approved provider. */
 // prettier-ignore
-const TRANSITIONS = [
+export const TRANSITIONS = [
   { source: 'requested',   action: 'accept',    actors: ['provider'], target: 'accepted',    guard: checkUnexpired, needsApproval: true },
   { source: 'requested',   action: 'decline',   actors: ['provider'], target: 'declined',    paymentOperation: 'release', reason: 'provider_declined' },
   { source: 'requested',   action: 'cancel',    actors: ANY_ACTOR,    target: 'cancelled',   paymentOperation: 'release' },

@@ -1,7 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 import { createImageUrl } from '../domain/images.js';
+import { ACTIVE_STATUSES } from '../domain/transitions.js';
 import { defineBatchJob } from '../middleware/defineBatchJob.js';
-import { getDocument } from '../middleware/documents.js';
+import { getDocument, listDocuments } from '../middleware/documents.js';
 
 const USAGE_CHECK_INTERVAL_DAYS = 7;
 
@@ -13,7 +14,21 @@ async function isPhotoInUse({ db }, transaction, { id, ownerId }) {
     ),
     getDocument(db.doc(`providerProfiles/${ownerId}`), transaction),
   ]);
-  return !pets.empty || profile?.photoUrl === photoUrl;
+  if (!pets.empty || profile?.photoUrl === photoUrl) return true;
+  const activeBookings = await Promise.all([
+    listDocuments(
+      db.collection('bookings').where('ownerId', '==', ownerId).where('status', 'in', ACTIVE_STATUSES),
+    ),
+    listDocuments(
+      db.collection('bookings').where('providerId', '==', ownerId).where('status', 'in', ACTIVE_STATUSES),
+    ),
+  ]);
+  return activeBookings
+    .flat()
+    .some(
+      (booking) =>
+        booking.providerPhotoUrl === photoUrl || booking.pets.some((pet) => pet.photoUrl === photoUrl),
+    );
 }
 
 function deleteImageIfUnused(context, { id }) {
@@ -31,7 +46,7 @@ function deleteImageIfUnused(context, { id }) {
   });
 }
 
-/** Deletes abandoned uploads, and public photos that none of the uploader's pets or profile shows. */
+/** Deletes abandoned uploads, and public photos that no pet, profile or active booking shows. */
 export const deleteUnusedImages = defineBatchJob({
   createQuery: ({ db, getNow }) =>
     db.collection('images').where('retainUntil', '<=', getNow()).orderBy('retainUntil', 'asc'),

@@ -1,3 +1,4 @@
+import { isActiveUser } from '../domain/accounts.js';
 import { createImageUrl, getImageId, IMAGE_PURPOSES, IMAGE_TOKEN_HEADER } from '../domain/images.js';
 import { defineEndpoint } from '../middleware/definitions.js';
 import { getDocument } from '../middleware/documents.js';
@@ -10,7 +11,7 @@ const PUBLIC_PHOTO_CACHE_CONTROL = 'private, max-age=31536000, immutable';
 async function isAuthorizedLink(context, link) {
   const verifierId = verifyLinkToken(context, link);
   const verifier = verifierId && (await getDocument(context.db.doc(`users/${verifierId}`)));
-  return verifier?.isVerifier === true && !verifier.deletionStartedAt;
+  return isActiveUser(verifier) && verifier.isVerifier === true;
 }
 
 /** Serves public photos to anyone who knows the path, and identity images to the holder of a signed link. */

@@ -4,7 +4,7 @@ import { getDateKey } from '../domain/zonedTime.js';
 import { getDocument } from './documents.js';
 
 /**
- * Throws if `userId` has used up `LIMITS[limitName]` in the current UTC day.
+ * Throws if `userId` has reached `LIMITS[limitName]` in the current UTC day.
  * Returns a function that counts one use; call it after the transaction's last read.
  */
 export async function checkDailyQuota(context, transaction, { userId, limitName }) {
@@ -14,7 +14,7 @@ export async function checkDailyQuota(context, transaction, { userId, limitName 
   const useCount = quota?.dateKey === dateKey ? quota.useCount : 0;
   const limit = LIMITS[limitName];
   if (useCount >= limit) {
-    throw new DomainError('daily-limit-exceeded', `${limitName}=${limit} is used up`, { limit });
+    throw new DomainError('daily-limit-exceeded', `${limitName}=${limit} is reached`, { limit });
   }
   return () => transaction.set(reference, { dateKey, useCount: useCount + 1 });
 }

@@ -1,5 +1,6 @@
 // A definition describes a Cloud Function without its dependencies; createFunctions deploys it.
 // `run(context, event)` executes it, which is also how tests and the dev scheduler call it.
+import { isActiveUser } from '../domain/accounts.js';
 import { DomainError } from '../domain/errors.js';
 import { getDocument } from './documents.js';
 
@@ -8,7 +9,7 @@ const ROLE_FIELDS = { provider: 'isProvider', verifier: 'isVerifier' };
 async function authorizeUser(context, userId, role) {
   const user = await getDocument(context.db.doc(`users/${userId}`));
   if (role === 'authenticated') return user;
-  if (!user || user.deletionStartedAt) {
+  if (!isActiveUser(user)) {
     throw new DomainError('account-missing', 'The users document of the caller is missing or being deleted');
   }
   if (role !== 'user' && user[ROLE_FIELDS[role]] !== true) {

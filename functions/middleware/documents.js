@@ -5,6 +5,11 @@ export async function getDocument(reference, transaction) {
   return convertSnapshot(await (transaction ? transaction.get(reference) : reference.get()));
 }
 
+/** Reads the documents at `paths` in one request; a missing one is null. */
+export async function getDocuments(db, paths, transaction) {
+  return (await (transaction ?? db).getAll(...paths.map((path) => db.doc(path)))).map(convertSnapshot);
+}
+
 /** Runs `query` and returns plain data; inside `transaction` if one is given. */
 export async function listDocuments(query, transaction) {
   return (await (transaction ? transaction.get(query) : query.get())).docs.map(convertSnapshot);

@@ -10,7 +10,6 @@ import { getDocument } from '../middleware/documents.js';
  * @param {string} notification.title
  * @param {string} notification.body
  * @param {string} notification.link The app path to open, from domain/links.js.
- * @param {string} [notification.actorId] The user whose name or words the text contains.
  * @param {string} [notification.bookingId] The booking whose parties or pets the text may name.
  */
 export async function sendNotification(context, userId, notification) {
@@ -18,7 +17,6 @@ export async function sendNotification(context, userId, notification) {
     const recipient = await getDocument(context.db.doc(`users/${userId}`));
     if (!isActiveUser(recipient) || !recipient.notificationsEnabled) return;
     await context.pushSender.send(userId, {
-      actorId: null,
       bookingId: null,
       ...notification,
       createdAt: context.getNow(),

@@ -39,6 +39,8 @@ export function adoptHold({ attempt, cleanupAt }, intent, now) {
     paymentMethodId: attempt.paymentMethodId,
     hold: { intentId: intent.id, captureBefore: intent.captureBefore ?? addDays(now, MIN_HOLD_DAYS) },
     cleanupAt: attempt.index === 0 ? null : cleanupAt,
+    retryCount: 0,
+    retryAt: null,
   };
 }
 

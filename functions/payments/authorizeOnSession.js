@@ -19,12 +19,12 @@ function beginAttempt(context, request) {
     const payment = await getOwnPayment(context, transaction, request);
     const plan = await request.prepareHold(transaction, payment);
     if (!plan) return null;
-    const terms = {
+    const attemptParams = {
       paymentMethodId: request.paymentMethodId,
       amountMinor: plan.booking.priceMinor,
       currency: plan.booking.currency,
     };
-    if (hasOpenAttempt(payment, terms)) return { payment, isRepeat: true };
+    if (hasOpenAttempt(payment, attemptParams)) return { payment, isRepeat: true };
     // Declined cards count too, which limits card testing.
     const countUse = await checkDailyQuota(context, transaction, {
       userId: request.ownerId,
@@ -32,7 +32,12 @@ function beginAttempt(context, request) {
     });
     countUse();
     return {
-      payment: savePayment(context, transaction, payment, openAttempt(payment, terms, context.getNow())),
+      payment: savePayment(
+        context,
+        transaction,
+        payment,
+        openAttempt(payment, attemptParams, context.getNow()),
+      ),
       isRepeat: false,
     };
   });
@@ -69,11 +74,12 @@ async function abandonAttempt(context, { bookingId, ownerId, paymentMethodId }) 
 }
 
 async function runAttempt(context, request) {
-  const opened = await beginAttempt(context, request);
-  if (!opened) return null;
+  const attemptResult = await beginAttempt(context, request);
+  if (!attemptResult) return null;
   // An earlier hold goes first, so that it does not use up the card's limit.
-  if (!opened.isRepeat && opened.payment.attemptCount > 1) await cancelUnusedIntents(context, opened.payment);
-  const intent = await sendAttempt(context, opened.payment, opened);
+  if (!attemptResult.isRepeat && attemptResult.payment.attemptCount > 1)
+    await cancelUnusedIntents(context, attemptResult.payment);
+  const intent = await sendAttempt(context, attemptResult.payment, attemptResult);
   if (intent.status === 'requires_action') return intent.clientSecret;
   if (intent.status !== 'requires_capture') {
     const errorCode = CARD_ERROR_CODES[intent.status] ?? 'payment-unavailable';

@@ -8,7 +8,7 @@ import { setPayoutState } from './payouts.js';
 
 function recordTransfer(context, bookingId, transferId) {
   return changePayment(context, bookingId, async ({ state, pendingOperation }, transaction) => {
-    // A refund that overtook the transfer has found nothing to reverse.
+    // A refund that raced with the transfer has found nothing to reverse.
     if (state === 'refunded') return { ...queueOperation('reverse'), transferId };
     await setPayoutState(context, transaction, { bookingId, state: 'paid' });
     return { ...(pendingOperation === 'transfer' && queueOperation(null)), transferId };
@@ -64,7 +64,7 @@ export async function refundCharge(context, { id: bookingId, hold }) {
   return payment;
 }
 
-/** Takes back the transfer of a refunded booking, if there is one. */
+/** Reverses the transfer of a refunded booking, if there is one. */
 export async function reversePayout(context, { id: bookingId, transferId }) {
   const transfer = await context.paymentGateway.findTransfer(bookingId);
   if (transfer && !transfer.isReversed) await context.paymentGateway.reverseTransfer(transfer.id);

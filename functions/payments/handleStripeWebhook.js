@@ -1,13 +1,7 @@
+import { documentIdSchema } from '../domain/schemas/fields.js';
 import { defineEndpoint } from '../middleware/definitions.js';
-import { changePayment, queueOperation } from './paymentRecord.js';
+import { changePayment, getPayment, queueOperation } from './paymentRecord.js';
 import { reconcilePayment } from './reconcilePayment.js';
-
-// The handled event types, each with the field of its object that holds the PaymentIntent id.
-const INTENT_ID_FIELDS = {
-  'payment_intent.canceled': 'id',
-  'payment_intent.succeeded': 'id',
-  'charge.refunded': 'payment_intent',
-};
 
 // Events arrive late, repeated and out of order, so only a fresh read of the intent is trusted.
 async function syncIntent(context, intentId) {
@@ -21,6 +15,24 @@ async function syncIntent(context, intentId) {
   await reconcilePayment(context, bookingId);
 }
 
+// A transfer that raced with a refund, and whose response was lost, is known only from its event.
+async function syncTransfer(context, { transfer_group: transferGroup }) {
+  const { data: bookingId } = documentIdSchema.safeParse(transferGroup);
+  if (!bookingId || (await getPayment(context, bookingId))?.state !== 'refunded') return;
+  await changePayment(context, bookingId, () => queueOperation('reverse'));
+  await reconcilePayment(context, bookingId);
+}
+
+const EVENT_HANDLERS = new Map([
+  ['payment_intent.canceled', (context, intent) => syncIntent(context, intent.id)],
+  ['payment_intent.succeeded', (context, intent) => syncIntent(context, intent.id)],
+  [
+    'charge.refunded',
+    (context, charge) => charge.payment_intent && syncIntent(context, charge.payment_intent),
+  ],
+  ['transfer.created', syncTransfer],
+]);
+
 export const handleStripeWebhook = defineEndpoint({
   async handler(context, { request, response }) {
     const event = context.paymentGateway.parseWebhookEvent(
@@ -31,9 +43,7 @@ export const handleStripeWebhook = defineEndpoint({
       response.sendStatus(400);
       return;
     }
-    const intentId =
-      Object.hasOwn(INTENT_ID_FIELDS, event.type) && event.data.object[INTENT_ID_FIELDS[event.type]];
-    if (intentId) await syncIntent(context, intentId);
+    await EVENT_HANDLERS.get(event.type)?.(context, event.data.object);
     response.sendStatus(200);
   },
 });

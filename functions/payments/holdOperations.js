@@ -44,17 +44,22 @@ export async function captureHold(context, { id: bookingId, hold: { intentId } }
 export async function renewHold(context, { id: bookingId }) {
   const { priceMinor: amountMinor, currency } = await getDocument(context.db.doc(`bookings/${bookingId}`));
   const now = context.getNow();
-  const opened = await changePayment(context, bookingId, (payment) => {
+  const paymentWithAttempt = await changePayment(context, bookingId, (payment) => {
     const isDue = listOperations(payment, now).some(({ name, dueAt }) => name === 'renew' && dueAt <= now);
-    const terms = { paymentMethodId: payment.paymentMethodId, amountMinor, currency, isOffSession: true };
-    return isDue && !payment.attempt && openAttempt(payment, terms, now);
+    const attemptParams = {
+      paymentMethodId: payment.paymentMethodId,
+      amountMinor,
+      currency,
+      isOffSession: true,
+    };
+    return isDue && !payment.attempt && openAttempt(payment, attemptParams, now);
   });
-  if (!opened.attempt?.isOffSession) return opened;
+  if (!paymentWithAttempt.attempt?.isOffSession) return paymentWithAttempt;
 
-  const intent = await sendAttempt(context, opened);
+  const intent = await sendAttempt(context, paymentWithAttempt);
   const payment = await changePayment(context, bookingId, (current) => {
     if (intent.status === 'requires_capture') return adoptHold(current, intent, now);
-    return current.attempt?.index === opened.attempt.index && { state: 'failed', attempt: null };
+    return current.attempt?.index === paymentWithAttempt.attempt.index && { state: 'failed', attempt: null };
   });
   if (payment.state === 'failed') await notifyPaymentFailure(context, payment);
   await cancelUnusedIntents(context, payment);

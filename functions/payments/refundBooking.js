@@ -2,7 +2,7 @@ import { changePayment, getPayment, queueOperation } from './paymentRecord.js';
 import { reconcilePayment } from './reconcilePayment.js';
 
 /**
- * Refunds a captured booking in full and takes back its payout. Repeating it has no effect.
+ * Refunds a captured booking in full and reverses its payout. Repeating it has no effect.
  * Returns false if Stripe has not confirmed every step yet; the scheduler then completes them.
  */
 export async function refundBooking(context, bookingId) {

@@ -51,7 +51,10 @@ export function createCardOperations({ v1: { customers, paymentIntents, refunds 
       return convertIntent(await paymentIntents[methodName](intentId, EXPAND_CHARGE));
     } catch (error) {
       if (!REFUSAL_TYPES.includes(error.type)) throw error;
-      return getIntent(intentId);
+      const intent = await getIntent(intentId);
+      // Only a card error says that a hold which is still live cannot be captured.
+      if (intent.status === 'requires_capture' && error.type !== 'StripeCardError') throw error;
+      return intent;
     }
   }
 
@@ -109,7 +112,12 @@ export function createCardOperations({ v1: { customers, paymentIntents, refunds 
 
     /** Refunds the whole charge; a repeat has no effect. */
     async refundIntent(intentId) {
-      await refunds.create({ payment_intent: intentId }).catch(ignoreErrorCode('charge_already_refunded'));
+      const refund = await refunds
+        .create({ payment_intent: intentId })
+        .catch(ignoreErrorCode('charge_already_refunded'));
+      if (['failed', 'canceled'].includes(refund?.status)) {
+        throw new Error(`The refund of intentId=${intentId} has status=${refund.status}`);
+      }
     },
   };
 }

@@ -22,27 +22,30 @@ async function assertRepeatedDecision(
   }
 }
 
-async function approveProfile({ db, getNow }, transaction, { providerId, publicName, photoUrl }) {
-  const earlierApprovals = await transaction.get(
+async function supersedeApprovals({ db }, transaction, providerId) {
+  const approvals = await transaction.get(
     db
       .collection('verificationSubmissions')
       .where('providerId', '==', providerId)
       .where('status', '==', 'approved'),
   );
-  earlierApprovals.forEach(({ ref }) => transaction.update(ref, { status: 'superseded' }));
-  transaction.update(db.doc(`providerProfiles/${providerId}`), {
+  approvals.forEach(({ ref }) => transaction.update(ref, { status: 'superseded' }));
+}
+
+async function approveProfile(context, transaction, profile, { publicName, photoUrl }) {
+  if (profile.verification === 'approved') await supersedeApprovals(context, transaction, profile.id);
+  transaction.update(context.db.doc(`providerProfiles/${profile.id}`), {
     verification: 'approved',
-    verifiedAt: getNow(),
+    verifiedAt: context.getNow(),
     displayName: publicName,
     photoUrl,
   });
 }
 
 // A rejected change of name or photo leaves the earlier approval in force.
-async function rejectProfile({ db }, transaction, { providerId }) {
-  const reference = db.doc(`providerProfiles/${providerId}`);
-  const { verification } = await getDocument(reference, transaction);
-  if (verification !== 'approved') transaction.update(reference, { verification: 'rejected' });
+function rejectProfile({ db }, transaction, { id, verification }) {
+  if (verification !== 'approved')
+    transaction.update(db.doc(`providerProfiles/${id}`), { verification: 'rejected' });
 }
 
 const PROFILE_UPDATES = { approved: approveProfile, rejected: rejectProfile };
@@ -54,9 +57,9 @@ export const decideSubmission = defineCallable({
   async handler(context, { userId: verifierId, input }) {
     const decision = { ...input, verifierId };
     const decidedSubmission = await context.db.runTransaction(async (transaction) => {
-      const submission = await getReviewableSubmission(context, decision, transaction);
+      const { submission, profile } = await getReviewableSubmission(context, decision, transaction);
       if (submission.status === 'pending') {
-        await PROFILE_UPDATES[decision.status](context, transaction, submission);
+        await PROFILE_UPDATES[decision.status](context, transaction, profile, submission);
         recordDecision(context, transaction, submission, decision);
       } else {
         await assertRepeatedDecision(context, transaction, submission, decision);

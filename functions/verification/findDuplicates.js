@@ -1,5 +1,5 @@
 import { isSameImage } from '../images/fingerprint.js';
-import { getDocument, listDocuments } from '../middleware/documents.js';
+import { getDocument, getDocuments, listDocuments } from '../middleware/documents.js';
 
 const CANDIDATE_LIMIT = 20;
 
@@ -24,12 +24,13 @@ export async function findDuplicates({ db }, submissionId) {
   const matches = candidates
     .map((candidate) => ({ submissionId: candidate.id, photoNames: listMatchingPhotos(review, candidate) }))
     .filter(({ photoNames }) => photoNames.length > 0);
-  return Promise.all(
-    matches.map(async (match) => {
-      const { publicName, status } = await getDocument(
-        db.doc(`verificationSubmissions/${match.submissionId}`),
-      );
-      return { ...match, publicName, status };
-    }),
+  if (matches.length === 0) return [];
+  const submissions = await getDocuments(
+    db,
+    matches.map((match) => `verificationSubmissions/${match.submissionId}`),
+  );
+  // A submission is missing while its account is being deleted.
+  return submissions.flatMap((submission, index) =>
+    submission ? { ...matches[index], publicName: submission.publicName, status: submission.status } : [],
   );
 }

@@ -28,7 +28,7 @@ export const revokeApproval = defineCallable({
     const { db } = context;
     const decision = { ...input, verifierId };
     const revokedSubmission = await db.runTransaction(async (transaction) => {
-      const submission = await getReviewableSubmission(context, decision, transaction);
+      const { submission } = await getReviewableSubmission(context, decision, transaction);
       if (submission.status === 'revoked') return submission;
       if (submission.status !== 'approved') {
         throw new DomainError(

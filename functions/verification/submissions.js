@@ -14,7 +14,7 @@ export async function getLatestSubmission({ db }, providerId, transaction) {
   return submission;
 }
 
-/** Reads a submission for a verifier, who must not be its provider. */
+/** Reads a submission and its provider's profile for a verifier, who must not be that provider. */
 export async function getReviewableSubmission({ db }, { submissionId, verifierId }, transaction) {
   const submission = await getDocument(db.doc(`verificationSubmissions/${submissionId}`), transaction);
   // An account deletion removes the profile before the submissions.
@@ -24,5 +24,5 @@ export async function getReviewableSubmission({ db }, { submissionId, verifierId
   if (submission.providerId === verifierId) {
     throw new DomainError('self-review', `The caller is the provider of submissionId=${submissionId}`);
   }
-  return submission;
+  return { submission, profile };
 }

@@ -1,10 +1,11 @@
+import { isActiveUser } from '../domain/accounts.js';
 import { DomainError } from '../domain/errors.js';
 import { createIdentityDatesSchema, submissionInputSchema } from '../domain/schemas/verification.js';
 import { getDateKey } from '../domain/zonedTime.js';
 import { listFingerprintBands } from '../images/fingerprint.js';
 import { checkDailyQuota } from '../middleware/dailyQuota.js';
 import { defineCallable } from '../middleware/definitions.js';
-import { getDocument } from '../middleware/documents.js';
+import { getDocuments } from '../middleware/documents.js';
 import { appendAuditEntry } from './auditLog.js';
 import { claimPhotos } from './claimPhotos.js';
 import { getLatestSubmission } from './submissions.js';
@@ -25,17 +26,15 @@ export const submitIdentity = defineCallable({
 
     await db.runTransaction(async (transaction) => {
       const now = context.getNow();
-      const [existing, user, profile, previous] = await Promise.all([
-        getDocument(reference, transaction),
-        getDocument(db.doc(`users/${providerId}`), transaction),
-        getDocument(profileReference, transaction),
+      const [[existing, user, profile], previous] = await Promise.all([
+        getDocuments(db, [reference.path, `users/${providerId}`, profileReference.path], transaction),
         getLatestSubmission(context, providerId, transaction),
       ]);
       if (existing?.providerId === providerId) return;
       if (existing)
         throw new DomainError('invalid-input', 'submissionId is in use', { field: 'submissionId' });
       // Checked inside the transaction, so that no personal data is stored behind an account deletion.
-      if (!user || user.deletionStartedAt || !profile) {
+      if (!isActiveUser(user) || !profile) {
         throw new DomainError('account-missing', 'The account of the caller is being deleted');
       }
       if (previous?.status === 'pending') {

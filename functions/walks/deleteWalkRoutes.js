@@ -1,5 +1,6 @@
 import { STREAM_NAMES } from '../domain/walkRecords.js';
 import { iteratePages } from '../middleware/documents.js';
+import { deleteMatches } from '../middleware/writeMatches.js';
 
 const SESSION_PAGE_SIZE = 20;
 
@@ -7,9 +8,7 @@ async function deleteRoute(db, snapshot) {
   // Clearing deviceId first refuses late uploads; clearing summary last marks the session as done.
   if (snapshot.get('deviceId') === null && snapshot.get('summary') === null) return;
   await snapshot.ref.update({ deviceId: null });
-  await Promise.all(
-    STREAM_NAMES.map((streamName) => db.recursiveDelete(snapshot.ref.collection(streamName))),
-  );
+  await Promise.all(STREAM_NAMES.map((streamName) => deleteMatches(db, snapshot.ref.collection(streamName))));
   await snapshot.ref.update({ summary: null, note: null });
 }
 

@@ -27,17 +27,12 @@ export const endWalk = defineCallable({
   schema: endWalkSchema,
   options: { memory: '1GiB' },
   async handler(context, { userId, input }) {
-    try {
-      await transitionBooking(context, {
-        bookingId: input.bookingId,
-        userId,
-        action: 'endWalk',
-        extendTransaction: (transaction) => endSession(context, transaction, input),
-      });
-    } catch (error) {
-      if (error.code !== 'invalid-transition') throw error;
-      const session = await getDocument(getSessionReference(context.db, input.bookingId));
-      if (session?.providerId !== userId || session.state !== 'ended') throw error;
-    }
+    await transitionBooking(context, {
+      bookingId: input.bookingId,
+      userId,
+      action: 'endWalk',
+      allowsRepeat: true,
+      extendTransaction: (transaction) => endSession(context, transaction, input),
+    });
   },
 });

@@ -40,22 +40,18 @@ export const startWalk = defineCallable({
   schema: startWalkSchema,
   async handler(context, { userId, input: { bookingId, deviceId } }) {
     let session;
-    try {
-      await transitionBooking(context, {
-        bookingId,
-        userId,
-        action: 'startWalk',
-        async extendTransaction(transaction, booking) {
-          session = await createSession(context, transaction, { booking, deviceId });
-        },
-      });
-    } catch (error) {
-      if (error.code !== 'invalid-transition') throw error;
-      session = await getDocument(getSessionReference(context.db, bookingId));
-      if (session?.providerId !== userId || session.state !== 'active') throw error;
-      if (session.deviceId !== deviceId) {
-        throw new DomainError('walk-already-active', `Another device records bookingId=${bookingId}`);
-      }
+    await transitionBooking(context, {
+      bookingId,
+      userId,
+      action: 'startWalk',
+      allowsRepeat: true,
+      async extendTransaction(transaction, booking) {
+        session = await createSession(context, transaction, { booking, deviceId });
+      },
+    });
+    session ??= await getDocument(getSessionReference(context.db, bookingId));
+    if (session.deviceId !== deviceId) {
+      throw new DomainError('walk-already-active', `Another device records bookingId=${bookingId}`);
     }
     return { startedAtMs: session.startedAt.getTime() };
   },

@@ -116,12 +116,12 @@ describe('overlapping walks', () => {
   });
 
   test('cannot both be accepted concurrently', async () => {
-    const acceptors = await seedRequests([
+    const acceptCallbacks = await seedRequests([
       [0, 60],
       [30, 90],
     ]);
     synchronizeCommits();
-    const outcomes = await Promise.all(acceptors.map((acceptRequest) => acceptRequest()));
+    const outcomes = await Promise.all(acceptCallbacks.map((acceptRequest) => acceptRequest()));
     expect(outcomes.sort()).toEqual(['accepted', 'walk-overlap']);
   });
 });

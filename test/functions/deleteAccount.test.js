@@ -79,12 +79,12 @@ test('resumeAccountDeletions completes stalled deletions, also after one that fa
   const failingUser = await seedInterruptedDeletion();
   const stalledUser = await seedUser(context, { deletionStartedAt: new Date() });
   context.setNow(addHours(new Date(), 1));
-  const runningUser = await seedUser(context, { deletionStartedAt: context.getNow() });
+  const deletingUser = await seedUser(context, { deletionStartedAt: context.getNow() });
   await resumeAccountDeletions.run(createStripeOutageContext());
   expect(context.logEntries).toContainEqual(
     expect.objectContaining({ severity: 'error', path: `users/${failingUser.id}` }),
   );
-  expect(await Promise.all([failingUser, stalledUser, runningUser].map(hasAuthUser))).toEqual([
+  expect(await Promise.all([failingUser, stalledUser, deletingUser].map(hasAuthUser))).toEqual([
     true,
     false,
     true,

@@ -125,9 +125,10 @@ describe('uploadImage', () => {
 
   test('accepts 10 MB and refuses one byte more', async () => {
     const photo = await createIdPhoto('Sam Rivera');
-    const uploadPadded = (byteCount) => uploadAs(provider, 'identity', Buffer.concat([photo], byteCount));
-    await expect(uploadPadded(LIMITS.uploadBytes)).resolves.toMatchObject({ qualityFlags: [] });
-    await expect(uploadPadded(LIMITS.uploadBytes + 1)).rejects.toMatchObject({
+    const uploadPaddedImage = (byteCount) =>
+      uploadAs(provider, 'identity', Buffer.concat([photo], byteCount));
+    await expect(uploadPaddedImage(LIMITS.uploadBytes)).resolves.toMatchObject({ qualityFlags: [] });
+    await expect(uploadPaddedImage(LIMITS.uploadBytes + 1)).rejects.toMatchObject({
       code: 'image-too-many-bytes',
     });
   });

@@ -1,5 +1,6 @@
 import { addHours } from 'date-fns/addHours';
 import { seedPet, seedUser } from '../../dev/seed/seedAccounts.js';
+import { seedBooking } from '../../dev/seed/seedBooking.js';
 import { seedPetPhoto } from '../../dev/seed/seedPhotos.js';
 import { seedSubmissionInput } from '../../dev/seed/seedSubmission.js';
 import { deleteExpiredIdentityImages, deleteUnusedImages } from '../../functions/definitions.js';
@@ -89,14 +90,18 @@ test('photos kept in a resubmission outlive the rejected submission', async () =
   ).toEqual(URL_FIELDS);
 });
 
-test('a pet photo stays while a pet shows it', async () => {
+test('a pet photo stays while a pet or an active booking shows it', async () => {
   const owner = await seedUser(context);
   const photoUrl = await seedPetPhoto(context, { owner, name: 'Biscuit' });
   const pet = await seedPet(context, { owner, photoUrl });
   await runSchedulesAfter(24);
   expect(await isStored(photoUrl)).toBe(true);
+  const { booking } = await seedBooking(context, { owner, pets: [pet] });
   await context.db.doc(`pets/${pet.id}`).update({ photoUrl: null });
   await runSchedulesAfter(9 * 24);
+  expect(await isStored(photoUrl)).toBe(true);
+  await context.callAs(owner, 'cancelBooking', { bookingId: booking.id });
+  await runSchedulesAfter(17 * 24);
   expect(await isStored(photoUrl)).toBe(false);
 });
 

@@ -114,7 +114,7 @@ describe('refundBooking', () => {
     expect(await listNotificationTypes(context, owner)).toEqual(['booking_completed', 'payment_refunded']);
   });
 
-  test('reverses a transfer that it overtook', async () => {
+  test('reverses a transfer that it raced with', async () => {
     const { booking, checkOut, expectPayout } = await seedRunningStay('active');
     await checkOut(
       interceptStripe(context, async (url, init) => {
@@ -123,6 +123,31 @@ describe('refundBooking', () => {
       }),
     );
     await expectPayout('reversed', [{ reversed: true }]);
+  });
+
+  test('reverses a transfer that it raced with and whose response was lost', async () => {
+    const { booking, checkOut, expectPayout } = await seedRunningStay('active');
+    await checkOut(
+      interceptStripe(context, async (url, init) => {
+        if (!url.endsWith('/transfers')) return fetch(url, init);
+        await refundBooking(context, booking.id);
+        await fetch(url, init);
+        throw new Error('The response was lost');
+      }),
+    );
+    await runWebhook(context, { type: 'transfer.created', object: { transfer_group: booking.id } });
+    await expectPayout('reversed', [{ reversed: true }]);
+  });
+
+  test('does not record a refund with status=failed', async () => {
+    const { booking, checkOut, expectPayout } = await seedRunningStay('active');
+    await checkOut();
+    const failingContext = interceptStripe(context, async (url, init) =>
+      url.endsWith('/refunds') ? Response.json({ status: 'failed' }) : fetch(url, init),
+    );
+    expect(await refundBooking(failingContext, booking.id)).toBe(false);
+    expect(await readBooking(context, booking)).toMatchObject({ paymentState: 'captured' });
+    await expectPayout('paid', [{ reversed: false }]);
   });
 
   test('refuses an unknown or uncharged booking', async () => {
@@ -140,4 +165,18 @@ describe('refundBooking', () => {
     await runSchedulerAfter(1);
     await expectPayout('reversed', []);
   });
+});
+
+test('a capture error that is not about the card keeps the hold for a retry', async () => {
+  const { booking, checkOut } = await seedRunningStay('active');
+  await checkOut(
+    interceptStripe(context, async (url, init) =>
+      url.endsWith('/capture')
+        ? Response.json({ error: { type: 'invalid_request_error' } }, { status: 400 })
+        : fetch(url, init),
+    ),
+  );
+  expect(await readBooking(context, booking)).toMatchObject({ paymentState: 'authorized' });
+  await runSchedulerAfter(1);
+  expect(await listStripeIntents(context, booking.id)).toMatchObject([{ status: 'succeeded' }]);
 });

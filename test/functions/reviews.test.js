@@ -27,9 +27,9 @@ test('counts each booking once under concurrent and duplicate submissions', asyn
   const provider = await seedProvider(context);
   const starValues = [5, 1, 4, 4, 2, 5, 5];
   const seeded = await Promise.all(starValues.map(() => seedCompletedBooking({ provider })));
-  const submitAll = () =>
+  const submitReviews = () =>
     seeded.map(({ booking, owner }, index) => submitReview(owner, booking, { stars: starValues[index] }));
-  const results = await Promise.allSettled([...submitAll(), ...submitAll()]);
+  const results = await Promise.allSettled([...submitReviews(), ...submitReviews()]);
   const errorCodes = results.flatMap(({ reason }) => reason?.code ?? []);
   expect(errorCodes).toEqual(starValues.map(() => 'already-reviewed'));
   expect(await readProfile(provider)).toMatchObject({ ratingAvg: 26 / 7, ratingCount: 7 });
