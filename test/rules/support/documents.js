@@ -65,6 +65,7 @@ export const SERVER_ONLY_COLLECTIONS = [
   'imageContents',
   'verificationAuditLog',
   'users/owner/quotas',
+  'users/owner/locks',
 ];
 
 export const STORED_DOCUMENTS = {
