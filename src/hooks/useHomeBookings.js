@@ -32,7 +32,9 @@ export function useHomeBookings(role) {
 
   const lists = { active, upcoming, requests, past };
   const priorityListName = isOwner ? 'active' : 'requests';
-  const listName = selectedListName ?? (hasItems(lists[priorityListName]) ? priorityListName : 'upcoming');
+  const fallbackListName = hasOnlyPast ? 'past' : 'upcoming';
+  const listName =
+    selectedListName ?? (hasItems(lists[priorityListName]) ? priorityListName : fallbackListName);
   const hasBookings = Object.values(lists).some(hasItems);
   // `past` loads last, so it is empty only once the user is known to have no booking at all.
   const shownList = hasBookings ? lists[listName] : (Object.values(lists).find(({ error }) => error) ?? past);

@@ -168,6 +168,7 @@ test('acceptance 9: after 2 min offline the owner sees the lost signal, then the
   await toggleSimulator(page, 'Go offline');
   await advanceWalk(page, 120_000);
   await expect(page.getByText(/^\d{2} points waiting/)).toBeVisible();
+  await expect(page.getByText('Still recording the route')).toBeVisible();
   await getButton(page, 'Water, 0 marked').click();
   await auditScreen(page, 'active-walk-offline');
   await backdateReceipts(server, booking, 2);
@@ -191,6 +192,7 @@ test('acceptance 9: after 2 min offline the owner sees the lost signal, then the
   await getButton(page, 'Go back').click();
   const uploadBanner = page.getByRole('button', { name: /^Your last walk is still uploading/ });
   await expect(uploadBanner).toBeVisible();
+  await expect(getShownText(page, 'You ended this walk')).toBeVisible();
   await auditScreen(page, 'walk-banner-unsent');
   await page.context().setOffline(false);
   await expect(uploadBanner).toHaveCount(0);

@@ -10,9 +10,9 @@ import { formatDuration } from '../../utils/dateFormat.js';
 import { SERVICE_LABELS } from '../../utils/labels.js';
 import IconText from '../common/IconText.js';
 
-function listTimeLines(period, isCompact) {
+function listTimeLines(period) {
   const { kind, start, end, timeZone } = period;
-  if (kind === 'walk' || isCompact) {
+  if (kind === 'walk') {
     return [
       { icon: 'calendar-blank-outline', text: formatPeriodDays(period) },
       { icon: 'clock-outline', text: formatPeriodTimes(period) },
@@ -43,7 +43,7 @@ function PeriodLines({ period, isCompact, children }) {
   const groupStyle = [styles.lines, isCompact && styles.compact];
   return (
     <View style={styles.lines}>
-      <View style={groupStyle}>{listTimeLines(period, isCompact).map(renderLine)}</View>
+      <View style={groupStyle}>{listTimeLines(period).map(renderLine)}</View>
       <View style={groupStyle}>
         {renderLine(getServiceLine(period))}
         {children}

@@ -27,6 +27,7 @@ function DateField({ label, isOptional, onChange, ...calendarProps }) {
       valueText={value && formatDateKey(value)}
       placeholder="Any date"
       icon="calendar-blank-outline"
+      hasWideContent
     >
       {renderCalendar}
     </PickerField>

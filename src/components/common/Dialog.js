@@ -5,7 +5,10 @@ import AppText from './AppText.js';
 import Button from './Button.js';
 import ButtonRow from './ButtonRow.js';
 
-/** A modal dialog, open while it is rendered. Its children are outside the navigation context. */
+/**
+ * A modal dialog, open while it is rendered. Its children are outside the navigation context.
+ * `hasWideContent` gives them seven touch targets of width on a 320-point screen.
+ */
 function Dialog({
   title,
   message,
@@ -13,6 +16,7 @@ function Dialog({
   confirmLabel,
   isDestructive,
   isPending,
+  hasWideContent,
   onCancel,
   onConfirm,
   scrollRef,
@@ -28,7 +32,7 @@ function Dialog({
             overlayAccessibilityLabel="Close dialog"
             onDismiss={onCancel}
             style={styles.wrapper}
-            contentContainerStyle={styles.surface}
+            contentContainerStyle={[styles.surface, hasWideContent && styles.wideSurface]}
           >
             <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
               <AppText role="heading" aria-level={2} variant="heading">
@@ -37,6 +41,7 @@ function Dialog({
               <ScrollView
                 ref={scrollRef}
                 keyboardShouldPersistTaps="handled"
+                style={hasWideContent && styles.wideContent}
                 contentContainerStyle={styles.content}
               >
                 {message ? <AppText>{message}</AppText> : null}
@@ -72,6 +77,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
+  wideSurface: { width: '98%', maxWidth: 360 },
+  wideContent: { marginHorizontal: 2 - spacing.medium },
   dialog: { flexShrink: 1, gap: spacing.medium, padding: spacing.medium },
   content: { gap: spacing.compact },
 });

@@ -18,6 +18,7 @@ function PickerField({
   placeholder = 'Choose',
   icon = 'chevron-down',
   scrollRef,
+  hasWideContent,
   children,
   ...fieldProps
 }) {
@@ -42,7 +43,7 @@ function PickerField({
         <Icon name={icon} />
       </Touchable>
       {isOpen && (
-        <Dialog title={title} scrollRef={scrollRef} onCancel={closeDialog}>
+        <Dialog title={title} scrollRef={scrollRef} hasWideContent={hasWideContent} onCancel={closeDialog}>
           {children(closeDialog)}
         </Dialog>
       )}
@@ -52,7 +53,7 @@ function PickerField({
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.small },
-  value: { flex: 1 },
+  value: { flexGrow: 1, flexShrink: 1 },
 });
 
 export default PickerField;

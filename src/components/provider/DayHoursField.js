@@ -41,17 +41,19 @@ function DayHoursField({ dayName, value: slots, error, onChange }) {
       />
       {slots.map((slot, index) => (
         <View key={index} style={styles.slot}>
-          {BOUNDS.map(({ field, name, options }) => (
-            <SelectField
-              key={field}
-              title={`${dayName} ${name}`}
-              options={options}
-              value={slot[field]}
-              isCompact
-              style={styles.bound}
-              onChange={(timeOfDay) => updateSlot(slot, { [field]: timeOfDay })}
-            />
-          ))}
+          <View style={styles.bounds}>
+            {BOUNDS.map(({ field, name, options }) => (
+              <SelectField
+                key={field}
+                title={`${dayName} ${name}`}
+                options={options}
+                value={slot[field]}
+                isCompact
+                style={styles.bound}
+                onChange={(timeOfDay) => updateSlot(slot, { [field]: timeOfDay })}
+              />
+            ))}
+          </View>
           {slots.length < MAX_SLOTS_PER_DAY ? (
             <IconButton icon="plus" label={`Add more hours on ${dayName}`} onPress={handleAdd} />
           ) : (
@@ -70,7 +72,8 @@ function DayHoursField({ dayName, value: slots, error, onChange }) {
 const styles = StyleSheet.create({
   day: { gap: spacing.small },
   slot: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
-  bound: { flex: 1 },
+  bounds: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tiny },
+  bound: { flexGrow: 1, minWidth: '48%' },
 });
 
 export default DayHoursField;

@@ -1,6 +1,7 @@
 import { FEE_PERCENT } from '../../../functions/domain/pricing.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
+import ButtonRow from '../common/ButtonRow.js';
 import Card from '../common/Card.js';
 import ListRow from '../common/ListRow.js';
 import ScrollScreen from '../common/ScrollScreen.js';
@@ -20,9 +21,15 @@ const STEPS = [
   { icon: 'wallet', title: 'Get paid', description: `You keep ${100 - FEE_PERCENT}% of every booking.` },
 ];
 
-function ProviderIntro({ isPending, onStart }) {
+function ProviderIntro({ isPending, onStart, onDismiss }) {
+  const footer = (
+    <ButtonRow>
+      <Button label="Not now" variant="outlined" isDisabled={isPending} onPress={onDismiss} />
+      <Button label="Become a provider" isLoading={isPending} onPress={onStart} />
+    </ButtonRow>
+  );
   return (
-    <ScrollScreen footer={<Button label="Become a provider" isLoading={isPending} onPress={onStart} />}>
+    <ScrollScreen footer={footer}>
       <AppText role="heading" aria-level={2} variant="title">
         Earn by caring for pets
       </AppText>

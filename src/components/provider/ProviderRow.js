@@ -17,15 +17,20 @@ function ProviderRow({ provider, kind, currency, unavailableLabel, isFirst, isLa
     >
       <View style={styles.summary}>
         <Avatar name={provider.displayName} photoUrl={provider.photoUrl} size={60} />
-        <View style={styles.details}>
-          <AppText isBold numberOfLines={2}>
-            {provider.displayName}
-          </AppText>
-          <AppText variant="detail" color="textSecondary" numberOfLines={2}>
-            {provider.bio || provider.city}
-          </AppText>
+        <View style={styles.offer}>
+          <View style={styles.details}>
+            <AppText isBold numberOfLines={2}>
+              {provider.displayName}
+            </AppText>
+            <AppText variant="detail" color="textSecondary" numberOfLines={2}>
+              {provider.bio || provider.city}
+            </AppText>
+          </View>
+          <UnitPrice
+            service={provider.services.find((service) => service.kind === kind)}
+            currency={currency}
+          />
         </View>
-        <UnitPrice service={provider.services.find((service) => service.kind === kind)} currency={currency} />
       </View>
       <View style={styles.labels}>
         <RatingText provider={provider} />
@@ -42,7 +47,9 @@ const styles = StyleSheet.create({
   first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   summary: { flexDirection: 'row', gap: spacing.compact },
-  details: { flex: 1 },
+  // The price moves below the name when large system text needs the width.
+  offer: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.compact },
+  details: { flexGrow: 1, flexBasis: 96 },
   labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.small },
 });
 

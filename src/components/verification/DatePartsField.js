@@ -45,10 +45,10 @@ function DatePartsField({ label, hint, error, value, firstYear, lastYear, onChan
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.small },
-  month: { flex: 10 },
-  day: { flex: 8 },
-  year: { flex: 9 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+  month: { flexGrow: 1, minWidth: '34%' },
+  day: { flexGrow: 1, minWidth: '27%' },
+  year: { flexGrow: 1, minWidth: '30%' },
 });
 
 export default DatePartsField;

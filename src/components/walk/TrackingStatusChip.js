@@ -8,8 +8,8 @@ const GPS_QUALITIES = [
   { maxAccuracyM: Infinity, tone: 'warning', icon: 'signal-cellular-1', title: 'Weak GPS' },
 ];
 
-/** The walker's tracking `problem`, or the GPS quality of the last point's `accuracyM`. */
-function TrackingStatusChip({ problem, accuracyM }) {
+/** The walker's tracking `problem`, a lost connection, or the GPS quality of the last point's `accuracyM`. */
+function TrackingStatusChip({ problem, isOnline, accuracyM }) {
   if (problem) {
     const { title, body } = TRACKING_PROBLEMS[problem];
     return (
@@ -28,6 +28,16 @@ function TrackingStatusChip({ problem, accuracyM }) {
         icon="crosshairs"
         title="Finding your position"
         detail="This is quickest outdoors"
+      />
+    );
+  }
+  if (!isOnline) {
+    return (
+      <WalkStatusChip
+        tone="warning"
+        icon="wifi-off"
+        title="You’re offline"
+        detail="Still recording the route"
       />
     );
   }

@@ -12,6 +12,7 @@ import VerifiedBadge from '../../components/provider/VerifiedBadge.js';
 import { useCurrentUser } from '../../context/CurrentUserContext.js';
 import { useBookingTransitions } from '../../hooks/useBookingTransitions.js';
 import { useServerNow } from '../../hooks/useServerNow.js';
+import { useUnsentWalk } from '../../hooks/useUnsentWalk.js';
 import { getStatusNotice, isDeclinedOrCancelled, needsPaymentUpdate } from '../../utils/bookingNotices.js';
 import NotificationPrompt from '../account/NotificationPrompt.js';
 import ChatButton from '../chat/ChatButton.js';
@@ -21,12 +22,18 @@ import MainActions, { hasMainActions } from './MainActions.js';
 import PaymentFailureNotice from './PaymentFailureNotice.js';
 
 const CLOCK_INTERVAL_MS = 5000;
+const UNSENT_WALK_NOTICE = {
+  tone: 'info',
+  title: 'You ended this walk',
+  message: 'Location sharing has stopped. The booking completes once the walk has uploaded.',
+};
 
 function BookingDetail({ booking }) {
   const role = getPartyRole(booking, useCurrentUser().id);
   const now = useServerNow(CLOCK_INTERVAL_MS);
   const transitions = useBookingTransitions(booking, role, now);
-  const statusNotice = getStatusNotice(booking, role, now);
+  const isWalkUnsent = useUnsentWalk(booking.id) && booking.status === 'in_progress';
+  const statusNotice = isWalkUnsent ? UNSENT_WALK_NOTICE : getStatusNotice(booking, role, now);
   const actionProps = { booking, role, transitions };
 
   // The key scrolls back to the status notice after a decline or a cancellation.

@@ -1,8 +1,13 @@
+import { useLayoutEffect } from 'react';
 import { useActiveRole } from '../../hooks/useActiveRole.js';
 import RoleHome from './RoleHome.js';
+import SwitchRoleButton from './SwitchRoleButton.js';
 
-function HomeScreen() {
+function HomeScreen({ navigation }) {
   const role = useActiveRole().activeRole === 'provider' ? 'provider' : 'owner';
+  useLayoutEffect(() => {
+    navigation.setOptions({ headerRight: () => <SwitchRoleButton /> });
+  }, [navigation]);
   return <RoleHome key={role} role={role} />;
 }
 

@@ -44,7 +44,9 @@ function RecordingWalkView({ walk, booking }) {
     <>
       <WalkLayout
         mapProps={{ route, events, pet: booking?.pets[0], isStale: problem !== null }}
-        status={<TrackingStatusChip problem={problem} accuracyM={route.lastPoint?.accuracyM} />}
+        status={
+          <TrackingStatusChip problem={problem} isOnline={isOnline} accuracyM={route.lastPoint?.accuracyM} />
+        }
         footer={footer}
       >
         {canResume && (

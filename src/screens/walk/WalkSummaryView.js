@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/common/AppText.js';
 import Card from '../../components/common/Card.js';
 import IconText from '../../components/common/IconText.js';
 import Notice from '../../components/common/Notice.js';
 import ScrollScreen from '../../components/common/ScrollScreen.js';
+import ReviewRow from '../../components/reviews/ReviewRow.js';
 import ReplayControls from '../../components/walk/ReplayControls.js';
 import TimeZoneNote from '../../components/walk/TimeZoneNote.js';
 import WalkFigures from '../../components/walk/WalkFigures.js';
@@ -12,16 +12,16 @@ import WalkNote from '../../components/walk/WalkNote.js';
 import WalkStatusChip from '../../components/walk/WalkStatusChip.js';
 import WalkTimeline from '../../components/walk/WalkTimeline.js';
 import { useCurrentUser } from '../../context/CurrentUserContext.js';
+import { useBookingReview } from '../../hooks/useBookingReview.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useReplay } from '../../hooks/useReplay.js';
-import { spacing } from '../../styles/theme.js';
 import { listSummaryFigures } from '../../utils/walkFigures.js';
 import {
   describeCoverage,
   describeIncompleteSummary,
   formatWalkPeriod,
 } from '../../utils/walkSummaryText.js';
-import BookingReviewSection from '../reviews/BookingReviewSection.js';
+import WriteReviewButton from '../reviews/WriteReviewButton.js';
 import WalkerSummaryActions from './WalkerSummaryActions.js';
 import WalkPartyRow from './WalkPartyRow.js';
 
@@ -30,6 +30,7 @@ function WalkSummaryView({ booking, walk }) {
   const user = useCurrentUser();
   const notice = describeIncompleteSummary(walk, useIsOnline());
   const replay = useReplay(walk.startedAt.getTime(), walk.endedAt.getTime());
+  const { review, canReview } = useBookingReview(booking);
   const { route, events, report, note } = walk;
   const isWalker = walk.isUnsent || user.id === walk.providerId;
   const timeZone = booking?.timeZone;
@@ -53,25 +54,28 @@ function WalkSummaryView({ booking, walk }) {
     );
   }
 
+  const ownerFooter = canReview && <WriteReviewButton bookingId={booking.id} />;
   return (
     <WalkLayout
       mapProps={{ route, events, pet: booking?.pets[0], isEnded: true, replayTimeMs: replay.timeMs }}
       status={<WalkStatusChip {...describeCoverage(walk)} />}
-      footer={isWalker && <WalkerSummaryActions booking={booking} walk={walk} />}
+      footer={isWalker ? <WalkerSummaryActions booking={booking} walk={walk} /> : ownerFooter}
     >
       {details}
       <AppText role="heading" aria-level={2} variant="subheading">
         Timeline
       </AppText>
       <WalkTimeline timeline={report.timeline} timeZone={timeZone} onSelect={replay.seekTo} />
-      <View style={styles.review}>{booking && <BookingReviewSection booking={booking} />}</View>
+      {review && (
+        <>
+          <AppText role="heading" aria-level={2} variant="subheading">
+            {isWalker ? 'Review' : 'Your review'}
+          </AppText>
+          <ReviewRow review={review} />
+        </>
+      )}
     </WalkLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  // The review is a card, whose padding replaces that of the layout's card.
-  review: { marginHorizontal: -spacing.medium, marginBottom: -spacing.medium },
-});
 
 export default WalkSummaryView;
