@@ -101,7 +101,10 @@ test('acceptance 7: the route grows by 200 m while the walker’s screen is lock
   await walkDistance(page, 100);
   await expect.poll(() => readDistanceM(ownerPage)).toBeGreaterThanOrEqual(180);
   expect(await readDistanceM(ownerPage)).toBeLessThanOrEqual(220);
-  expect((await routeLine.getAttribute('d')).length).toBeGreaterThan(halfwayPath.length);
+  // The line is animated, so it lags behind the distance.
+  await expect
+    .poll(async () => (await routeLine.getAttribute('d')).length)
+    .toBeGreaterThan(halfwayPath.length);
   await expect(
     getNotification(page, /location is being shared. Walking Biscuit · \d{2,} m · \d min/),
   ).toBeVisible();

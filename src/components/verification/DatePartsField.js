@@ -46,9 +46,9 @@ function DatePartsField({ label, hint, error, value, firstYear, lastYear, onChan
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
-  month: { flexGrow: 1, minWidth: '34%' },
+  month: { flexGrow: 1, minWidth: '35%' },
   day: { flexGrow: 1, minWidth: '27%' },
-  year: { flexGrow: 1, minWidth: '30%' },
+  year: { flexGrow: 1, minWidth: '32%' },
 });
 
 export default DatePartsField;
