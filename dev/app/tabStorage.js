@@ -4,7 +4,5 @@ export const tabStorage = {
   setItem: async (key, value) => sessionStorage.setItem(key, value),
   removeItem: async (key) => sessionStorage.removeItem(key),
   getAllKeys: async () => Object.keys(sessionStorage),
-  multiGet: async (keys) => keys.map((key) => [key, sessionStorage.getItem(key)]),
-  multiSet: async (entries) => entries.forEach(([key, value]) => sessionStorage.setItem(key, value)),
   multiRemove: async (keys) => keys.forEach((key) => sessionStorage.removeItem(key)),
 };

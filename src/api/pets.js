@@ -15,4 +15,4 @@ export function subscribeToPets({ firestore }, { ownerId }, { onData, onError })
 export const savePet = ({ firestore }, petId, pet) =>
   applyTimeout(setDoc(doc(firestore, 'pets', petId), pet));
 
-export const deletePet = (backend, petId) => callFunction(backend, 'deletePet', { petId });
+export const requestPetDeletion = (backend, petId) => callFunction(backend, 'deletePet', { petId });

@@ -24,7 +24,7 @@ function useIsClockChecked() {
 }
 
 // A dead connection, or a clock that was set forward, looks like a lost signal. Both are ruled out first.
-function useConnectionCheck(bookingId, route, signal) {
+function useConnectionCheck(bookingId, signal) {
   const { backend, serverClock } = useServices();
   const isFocused = useIsFocused();
   const isRequired = signal?.state === 'signal_lost';
@@ -57,7 +57,7 @@ export function useLiveWalk(booking) {
   const signal =
     session?.state === 'active' && isClockChecked ? getSignalStatus({ session, route, events, now }) : null;
   const isListening = isOnline && listenerConnection === 'connected';
-  const checkedConnection = useConnectionCheck(bookingId, route, isListening ? signal : null);
+  const checkedConnection = useConnectionCheck(bookingId, isListening ? signal : null);
   const connection = isListening ? checkedConnection : listenerConnection;
   const liveDistanceM = isEnabled && !isListening && !route.lastPoint ? null : route.distanceM;
 

@@ -9,14 +9,13 @@ export function useUnsentWalk(bookingId) {
   const walk = useDeviceWalk(bookingId);
   return useMemo(() => {
     if (walk?.phase !== 'ended' || walk.isSessionEnded) return null;
-    const { startedAtMs, endedAtMs, route, events, distanceM, pendingPointCount } = walk;
+    const { startedAtMs, endedAtMs, route, events, distanceM } = walk;
     return {
       startedAt: new Date(startedAtMs),
       endedAt: new Date(endedAtMs),
       route: walk.isHistoryComplete ? route : null,
       events,
       distanceM,
-      pendingPointCount,
     };
   }, [walk]);
 }

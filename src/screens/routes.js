@@ -9,7 +9,7 @@ import UpdatePaymentScreen from './booking/UpdatePaymentScreen.js';
 import ChatScreen from './chat/ChatScreen.js';
 import InboxScreen from './chat/InboxScreen.js';
 import EarningsScreen from './earnings/EarningsScreen.js';
-import HomeScreen from './home/HomeScreen.js';
+import BookingsHomeScreen from './home/BookingsHomeScreen.js';
 import PetFormScreen from './pets/PetFormScreen.js';
 import PetsScreen from './pets/PetsScreen.js';
 import ProviderAboutScreen from './providerSetup/ProviderAboutScreen.js';
@@ -32,7 +32,7 @@ export const TAB_ROUTES = [
   {
     name: 'Home',
     path: 'home',
-    component: HomeScreen,
+    component: BookingsHomeScreen,
     title: 'Home',
     icon: 'home',
     roles: ['owner', 'provider'],

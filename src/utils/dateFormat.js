@@ -2,6 +2,8 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { getDateKey, getIntlZoneName, getTimeOfDay } from '../../functions/domain/zonedTime.js';
 
+export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+
 const FORMAT_OPTIONS = {
   time: { timeStyle: 'short' },
   day: { weekday: 'short', month: 'short', day: 'numeric' },

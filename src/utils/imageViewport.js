@@ -1,9 +1,8 @@
 // A viewport is `{ scale, x, y }`: the zoom, and the offset of the image's center from the center of its frame.
+import { clampValue } from './clampValue.js';
 
 export const MAX_SCALE = 8;
 export const FITTED_VIEWPORT = { scale: 1, x: 0, y: 0 };
-
-const clampValue = (value, minimum, maximum) => Math.min(maximum, Math.max(minimum, value));
 
 /** Moves by `offset`, no further than the zoomed frame's edges. */
 export function panViewport({ scale, x, y }, frame, offset) {

@@ -1,6 +1,7 @@
 // Web Mercator, with Mapbox's zoom levels. A world position `{ x, y }` is in units of the equator's length.
 // A camera `{ x, y, zoom }` shows its position at the center of the viewport's area inside `insets`.
 import { convertToRadians, METERS_PER_DEGREE } from '../../functions/domain/geo.js';
+import { clampValue } from './clampValue.js';
 import { getRoundDistance } from './distanceFormat.js';
 
 const TILE_SIZE = 512;
@@ -9,8 +10,6 @@ const MAX_FIT_ZOOM = 17.5;
 const MAX_SCALE_BAR_WIDTH = 150;
 export const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 export const ZOOM_RANGE = { min: 2, max: 20 };
-
-const clampValue = (value, min, max) => Math.min(max, Math.max(min, value));
 
 export const getWorldSize = (zoom) => TILE_SIZE * 2 ** zoom;
 

@@ -55,6 +55,22 @@ test('acceptance 10: a message arrives live with a push, and the input is disabl
     await auditScreen(ownerPage, 'chat');
   });
 
+  await test.step('text typed while a message is being stored is kept', async () => {
+    await getInput(providerPage).fill('Almost there');
+    await providerPage.evaluate(() => {
+      const { setItem } = Storage.prototype;
+      Storage.prototype.setItem = () => {
+        Storage.prototype.setItem = setItem;
+        return new Promise((resolve) => (window.resolveWrite = resolve));
+      };
+    });
+    await getButton(providerPage, 'Send').click();
+    await getInput(providerPage).fill('Almost thereHere');
+    await providerPage.evaluate(() => window.resolveWrite());
+    await expect(getBubble(ownerPage, 'Almost there')).toBeVisible();
+    await expect(getInput(providerPage)).toHaveValue('Here');
+  });
+
   await test.step('the Chat button counts what arrives after the chat is left', async () => {
     await getButton(ownerPage, 'Go back').click();
     await sendMessage(providerPage, 'Here now');

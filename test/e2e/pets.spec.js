@@ -45,6 +45,22 @@ test('a failed save keeps the form across a reload, and retries create one pet',
   await expect(getShownText(page, name)).toBeVisible();
   const { docs } = await server.db.collection('pets').where('ownerId', '==', owner.id).get();
   expect(docs.map((snapshot) => snapshot.data())).toMatchObject([{ name, species: 'cat' }]);
+
+  await test.step('the draft of a save that committed after its timeout is discarded', async () => {
+    await getButton(page, 'Add a pet').click();
+    await page.getByLabel('Name', { exact: true }).fill('Mochi');
+    await page.context().setOffline(true);
+    await getButton(page, 'Save').click();
+    await expect(getButton(page, 'Save')).toHaveAttribute('aria-busy', 'true');
+    await page.clock.fastForward(11_000);
+    await getButton(page, 'Retry').waitFor();
+    await getButton(page, 'Go back').click();
+    await page.context().setOffline(false);
+    await expect(getShownText(page, 'Mochi')).toBeVisible();
+    await getButton(page, 'Add a pet').click();
+    await expect.poll(() => page.evaluate(() => Object.keys(sessionStorage).join())).not.toContain('pet:new');
+    await expect(page.getByLabel('Name', { exact: true })).toHaveValue('');
+  });
 });
 
 test('a pet can be deleted only once its booking has ended', async ({ openApp, server }) => {

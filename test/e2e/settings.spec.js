@@ -84,6 +84,17 @@ test('Settings edits the profile, role and opt-in, and sign-out leaves nothing f
     await expect(page.locator('body')).not.toContainText(/José|Sam Rivera/);
     await auditScreen(page, 'messages-empty');
   });
+
+  await test.step('a sign-out by Auth removes drafts too', async () => {
+    await page.goto('/pet');
+    await page.getByLabel('Name', { exact: true }).fill('Unsaved pet');
+    await expect.poll(() => dumpStorage(page)).toContain('Unsaved pet');
+    await page.route('**/accounts:lookup*', (route) =>
+      route.fulfill({ status: 400, json: { error: { message: 'USER_NOT_FOUND' } } }),
+    );
+    await page.reload();
+    await expect.poll(() => dumpStorage(page)).not.toContain('Unsaved pet');
+  });
 });
 
 test('a walk blocks sign-out and deletion; deletion then names its unpaid earnings', async ({

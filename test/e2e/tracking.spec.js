@@ -202,6 +202,18 @@ test('acceptance 9: after 2 min offline the owner sees the lost signal, then the
   await expect.poll(async () => (await readSession(server, booking)).state).toBe('ended');
 });
 
+test('a walk can be ended after a restart while Auth is stalled', async ({ openApp, server }) => {
+  const { booking, provider } = await seedBooking(server);
+  const page = await openApp(provider, getBookingPath(booking.id));
+  await startWalk(page);
+  await page.route('**/accounts:lookup*', () => {});
+  await page.reload();
+  await expect(page.getByText('while Amblepaw connects')).toBeVisible();
+  await expect(getNotification(page, SHARING_TITLE)).toBeVisible();
+  await getButton(page, 'End Walk').click();
+  await expect(getNotification(page, SHARING_TITLE)).toHaveCount(0);
+});
+
 test('a walk is ended from another device, and the offline phone’s points still reach the route', async ({
   openApp,
   server,

@@ -75,7 +75,6 @@ export function createSimulatedLocation() {
       ticker = null;
       simulatorStore.setState({ isTaskRegistered: false });
     },
-    isRegistered: async () => simulatorStore.getState().isTaskRegistered,
     setBatchHandler(handler) {
       handleBatch = handler;
     },

@@ -1,13 +1,16 @@
 import { Fragment } from 'react';
 import { useWatch } from 'react-hook-form';
-import { formatTimeZone, formatWeekday, getDeviceTimeZone } from '../../utils/dateFormat.js';
+import {
+  formatTimeZone,
+  formatWeekday,
+  getDeviceTimeZone,
+  WEEKDAYS_FROM_MONDAY,
+} from '../../utils/dateFormat.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
 import ChoiceField from '../common/ChoiceField.js';
 import FormField from '../common/FormField.js';
 import DayHoursField from './DayHoursField.js';
-
-const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 function ScheduleFields({ form, savedTimeZone }) {
   const { days, timeZone } = useWatch({ control: form.control });

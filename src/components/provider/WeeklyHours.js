@@ -1,11 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { listWeekdaySlots } from '../../../functions/domain/availability.js';
 import { spacing } from '../../styles/theme.js';
-import { formatForeignTimeZone, formatTimeOfDay, formatWeekday } from '../../utils/dateFormat.js';
+import {
+  formatForeignTimeZone,
+  formatTimeOfDay,
+  formatWeekday,
+  WEEKDAYS_FROM_MONDAY,
+} from '../../utils/dateFormat.js';
 import AppText from '../common/AppText.js';
 import IconText from '../common/IconText.js';
-
-const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 const formatSlot = ({ start, end }) =>
   start === '00:00' && end === '24:00' ? 'All day' : `${formatTimeOfDay(start)} – ${formatTimeOfDay(end)}`;

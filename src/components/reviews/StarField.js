@@ -4,6 +4,7 @@ import { colors, radii, spacing } from '../../styles/theme.js';
 import Field from '../common/Field.js';
 import Icon from '../common/Icon.js';
 import Touchable from '../common/Touchable.js';
+import { formatCount } from '../../utils/bookingLabels.js';
 
 const STAR_LABELS = { 1: 'Poor', 2: 'Fair', 3: 'Good', 4: 'Very good', 5: 'Excellent' };
 
@@ -15,7 +16,7 @@ function StarField({ value, error, onChange }) {
           <Touchable
             key={stars}
             role="radio"
-            aria-label={stars === 1 ? '1 star' : `${stars} stars`}
+            aria-label={formatCount(stars, 'star')}
             aria-checked={stars === value}
             style={styles.star}
             onPress={() => onChange(stars)}

@@ -1,12 +1,13 @@
 import { colors } from '../../styles/theme.js';
 import IconText from '../common/IconText.js';
+import { formatCount } from '../../utils/bookingLabels.js';
 
 // Every point is pending for a moment, which is not worth showing.
 const NORMAL_DELIVERY_MS = 10_000;
 
 function describeDelivery({ pendingPointCount, pendingSinceMs, problem, route }, isOnline, now) {
   if (pendingSinceMs !== null && (!isOnline || now - pendingSinceMs > NORMAL_DELIVERY_MS)) {
-    const points = pendingPointCount === 1 ? '1 point' : `${pendingPointCount.toLocaleString()} points`;
+    const points = formatCount(pendingPointCount, 'point');
     const waiting = `${pendingPointCount > 0 ? points : 'An update is'} waiting`;
     const text = isOnline ? `${waiting} to upload` : `${waiting} until you’re online`;
     return { icon: 'cloud-upload-outline', color: colors.warning, text };

@@ -12,6 +12,7 @@ import { useCurrentUser } from '../../context/CurrentUserContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useDeleteAccount } from '../../hooks/useDeleteAccount.js';
 import { getErrorMessage } from '../../utils/errorMessages.js';
+import { formatCount } from '../../utils/bookingLabels.js';
 
 function DeleteAccountScreen({ navigation }) {
   const { backend, config } = useServices();
@@ -64,7 +65,7 @@ function DeleteAccountScreen({ navigation }) {
         {openBookingCount > 0 && (
           <Notice
             tone="warning"
-            title={`${openBookingCount} upcoming ${openBookingCount === 1 ? 'booking' : 'bookings'} will be canceled`}
+            title={`${formatCount(openBookingCount, 'upcoming booking')} will be canceled`}
             message="Nobody is charged, and we let the other side know."
           />
         )}

@@ -17,7 +17,7 @@ import { getStatusNotice, isDeclinedOrCancelled, needsPaymentUpdate } from '../.
 import NotificationPrompt from '../account/NotificationPrompt.js';
 import ChatButton from '../chat/ChatButton.js';
 import BookingReviewSection from '../reviews/BookingReviewSection.js';
-import ContactSection from './ContactSection.js';
+import BookingAddressSection from './BookingAddressSection.js';
 import MainActions, { hasMainActions } from './MainActions.js';
 import PaymentFailureNotice from './PaymentFailureNotice.js';
 
@@ -53,7 +53,7 @@ function BookingDetail({ booking }) {
         <NotificationPrompt message={`Hear as soon as ${booking.providerName} answers.`} />
       )}
       <BookingReviewSection booking={booking} />
-      <ContactSection booking={booking} role={role} now={now} />
+      <BookingAddressSection booking={booking} role={role} now={now} />
       {booking.note && (
         <Card title={role === 'owner' ? 'Your note' : 'Note from the owner'}>
           <AppText>{booking.note}</AppText>

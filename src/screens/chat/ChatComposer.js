@@ -28,8 +28,13 @@ function ChatComposer({ booking }) {
     draftName: `message:${booking.id}`,
     schema: messageSchema,
     defaultValues: { text: '' },
-    onSubmit: ({ text }) => outbox.addEntry({ id: createDocumentId(backend), bookingId: booking.id, text }),
-    onSuccess: () => form.reset(),
+    onSubmit: ({ text }) => {
+      // Storage writes surround this call, so the field may already hold the start of the next message.
+      const fieldText = form.getValues('text').trimStart();
+      form.reset({ text: fieldText.startsWith(text) ? fieldText.slice(text.length).trimStart() : '' });
+      return outbox.addEntry({ id: createDocumentId(backend), bookingId: booking.id, text });
+    },
+    onSuccess: () => form.getValues('text') && form.saveDraft(),
   });
 
   return (

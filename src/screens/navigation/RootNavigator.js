@@ -15,6 +15,7 @@ import { STACK_ROUTES } from '../routes.js';
 import { linking } from './linking.js';
 import MainTabs from './MainTabs.js';
 import ScreenFrame from './ScreenFrame.js';
+import StartupScreen from './StartupScreen.js';
 
 const Stack = createStackNavigator();
 const NAVIGATION_THEME = {
@@ -83,7 +84,7 @@ function RootNavigator() {
   // The container mounts when the first session is known and then stays, to keep a link across sign-in.
   const [hasStarted, setHasStarted] = useState(false);
   if (session.data && !hasStarted) setHasStarted(true);
-  if (!hasStarted) return <AsyncContent result={{ ...session, data: undefined }} />;
+  if (!hasStarted) return <StartupScreen session={session} />;
 
   const user = session.data?.user;
   return (

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { deletePet } from '../../api/pets.js';
+import { requestPetDeletion } from '../../api/pets.js';
 import Button from '../../components/common/Button.js';
 import Dialog from '../../components/common/Dialog.js';
 import { useServices } from '../../context/ServicesContext.js';
@@ -10,7 +10,7 @@ function DeletePetAction({ pet, onDeleted }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useWrite(async () => {
     setIsConfirming(false);
-    await deletePet(backend, pet.id);
+    await requestPetDeletion(backend, pet.id);
     await onDeleted();
   });
 

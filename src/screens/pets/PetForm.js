@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { petFormSchema } from '../../../functions/domain/schemas/pet.js';
 import { savePet } from '../../api/pets.js';
 import Button from '../../components/common/Button.js';
@@ -10,6 +10,7 @@ import { useCurrentUser } from '../../context/CurrentUserContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
+import { useOwnPets } from '../../hooks/useOwnPets.js';
 import { SPECIES_LABELS } from '../../utils/labels.js';
 import PublicPhotoField from '../photos/PublicPhotoField.js';
 import DeletePetAction from './DeletePetAction.js';
@@ -26,6 +27,8 @@ function PetForm({ pet }) {
   const user = useCurrentUser();
   const closeScreen = useCloseScreen();
   const [isUploading, setIsUploading] = useState(false);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const { data: pets } = useOwnPets();
   const form = useDraftForm({
     draftName: `pet:${pet?.id ?? 'new'}`,
     schema: petFormSchema,
@@ -37,10 +40,19 @@ function PetForm({ pet }) {
       notes: pet?.notes ?? '',
       photoUrl: pet?.photoUrl ?? null,
     },
-    onSubmit: (fields, { requestId }) =>
-      savePet(backend, pet?.id ?? requestId, { ...fields, ownerId: user.id }),
+    onSubmit: (fields, { requestId }) => {
+      setHasSubmitted(true);
+      return savePet(backend, pet?.id ?? requestId, { ...fields, ownerId: user.id });
+    },
     onSuccess: closeScreen,
   });
+
+  // A save that timed out can commit later. Reusing its draft's requestId would overwrite that pet.
+  const isDraftCommitted = !hasSubmitted && pets?.some(({ id }) => id === form.requestId);
+  const discardDraft = useEffectEvent(form.discardDraft);
+  useEffect(() => {
+    if (isDraftCommitted) discardDraft();
+  }, [isDraftCommitted]);
 
   return (
     <ScrollScreen

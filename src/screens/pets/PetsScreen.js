@@ -1,4 +1,3 @@
-import { subscribeToPets } from '../../api/pets.js';
 import AsyncContent from '../../components/common/AsyncContent.js';
 import Avatar from '../../components/common/Avatar.js';
 import Button from '../../components/common/Button.js';
@@ -8,13 +7,11 @@ import Icon from '../../components/common/Icon.js';
 import IconText from '../../components/common/IconText.js';
 import ListRow from '../../components/common/ListRow.js';
 import ScrollScreen from '../../components/common/ScrollScreen.js';
-import { useCurrentUser } from '../../context/CurrentUserContext.js';
-import { useSubscription } from '../../hooks/useSubscription.js';
+import { useOwnPets } from '../../hooks/useOwnPets.js';
 import { formatPetDetails, SPECIES_LABELS } from '../../utils/labels.js';
 
 function PetsScreen({ navigation }) {
-  const user = useCurrentUser();
-  const petsResult = useSubscription(subscribeToPets, { ownerId: user.id });
+  const petsResult = useOwnPets();
   const handleAdd = () => navigation.navigate('PetForm');
 
   function renderPets(pets) {

@@ -10,6 +10,7 @@ import { SERVICE_LABELS } from '../../utils/labels.js';
 import NotificationPrompt from '../account/NotificationPrompt.js';
 import IdentityStatusSection from '../verification/IdentityStatusSection.js';
 import OwnProfileLoader from './OwnProfileLoader.js';
+import { formatCount } from '../../utils/bookingLabels.js';
 
 const TO_DO_PILL = <Pill tone="pending" label="To do" style={{ alignSelf: 'center' }} />;
 
@@ -37,7 +38,7 @@ function listSections({ bio, city, services, availability }, currency) {
       routeName: 'ProviderSchedule',
       icon: 'calendar-clock',
       title: 'Weekly availability',
-      summary: dayCount > 0 && `${dayCount} ${dayCount === 1 ? 'day' : 'days'} a week`,
+      summary: dayCount > 0 && `${formatCount(dayCount, 'day')} a week`,
     },
   ];
 }

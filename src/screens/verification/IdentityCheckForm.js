@@ -30,20 +30,20 @@ function IdentityCheckForm({ previous, draftId, timeZone }) {
     useIdentityForm({ previous, draftId, timeZone });
   const [isPhotoBusy, setIsPhotoBusy] = useState(false);
   // 'sequence' after Back or Next, 'edit' after a row of the review, and null on the step that opened first.
-  const [arrival, setArrival] = useState(null);
+  const [navigationSource, setNavigationSource] = useState(null);
   if (!form.isReady) return null;
 
   const { title, Step } = STEPS[stepName];
   const stepIndex = stepNames.indexOf(stepName);
-  const returnsToReview = stepName !== 'review' && (arrival === 'edit' || stepIndex < 0);
+  const returnsToReview = stepName !== 'review' && (navigationSource === 'edit' || stepIndex < 0);
 
   function handleEditStep(editedStepName) {
-    setArrival('edit');
+    setNavigationSource('edit');
     showStep(editedStepName);
   }
 
   function handleMove(offset) {
-    setArrival('sequence');
+    setNavigationSource('sequence');
     (offset > 0 ? advanceTo : showStep)(stepNames[stepIndex + offset]);
   }
 
@@ -75,7 +75,9 @@ function IdentityCheckForm({ previous, draftId, timeZone }) {
   return (
     <ScrollScreen key={stepName} footer={footer}>
       {!returnsToReview && <Stepper stepCount={stepNames.length} stepIndex={stepIndex} />}
-      {!arrival && !form.isPending && !isPhotoBusy && <DraftNotice form={{ ...form, discardDraft }} />}
+      {!navigationSource && !form.isPending && !isPhotoBusy && (
+        <DraftNotice form={{ ...form, discardDraft }} />
+      )}
       <AppText role="heading" aria-level={2} variant="title">
         {title}
       </AppText>

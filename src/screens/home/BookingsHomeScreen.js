@@ -3,7 +3,7 @@ import { useActiveRole } from '../../hooks/useActiveRole.js';
 import RoleHome from './RoleHome.js';
 import SwitchRoleButton from './SwitchRoleButton.js';
 
-function HomeScreen({ navigation }) {
+function BookingsHomeScreen({ navigation }) {
   const role = useActiveRole().activeRole === 'provider' ? 'provider' : 'owner';
   useLayoutEffect(() => {
     navigation.setOptions({ headerRight: () => <SwitchRoleButton /> });
@@ -11,4 +11,4 @@ function HomeScreen({ navigation }) {
   return <RoleHome key={role} role={role} />;
 }
 
-export default HomeScreen;
+export default BookingsHomeScreen;

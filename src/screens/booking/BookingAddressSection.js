@@ -16,7 +16,7 @@ const openDialer = (phone) =>
   );
 
 /** Where the care starts: the owner's address for a walk, the provider's for a stay. */
-function ContactSection({ booking, role, now }) {
+function BookingAddressSection({ booking, role, now }) {
   const isWalk = booking.kind === 'walk';
   const isOwnAddress = isWalk === (role === 'owner');
   const isReadable = isOwnAddress || isChatOpen(booking, now);
@@ -43,4 +43,4 @@ function ContactSection({ booking, role, now }) {
   );
 }
 
-export default ContactSection;
+export default BookingAddressSection;

@@ -1,0 +1,1 @@
+export const clampValue = (value, minimum, maximum) => Math.min(maximum, Math.max(minimum, value));
