@@ -1,18 +1,19 @@
 import { Image } from 'expo-image';
 import { signOutUser } from '../api/auth.js';
-import { isUserStorageKey } from '../utils/storageKeys.js';
+import { getUserStorageKey, isUserStorageKey } from '../utils/storageKeys.js';
 import { useSessionStore } from './sessionStore.js';
 
-// Tracking deletes a stored walk itself, once it is uploaded.
-async function removeUserStorage(storage) {
-  const keys = await storage.getAllKeys();
-  await storage.multiRemove(keys.filter((key) => isUserStorageKey(key) && !key.includes(':walk:')));
+async function removeKeys(storage, predicate) {
+  await storage.multiRemove((await storage.getAllKeys()).filter(predicate));
 }
 
-/** Removes users' data from the device. Call it only while nobody is signed in. */
+/**
+ * Removes users' data from the device; call it only while nobody is signed in. Stored walks are kept, so that
+ * they upload when their provider signs in again.
+ */
 export async function clearDeviceData({ draftPhotoStore, googleSignIn, localNotifications, storage }) {
   await Promise.all([
-    removeUserStorage(storage),
+    removeKeys(storage, (key) => isUserStorageKey(key) && !key.includes(':walk:')),
     draftPhotoStore.deletePhotos(),
     googleSignIn.signOut(),
     localNotifications.cancelAll(),
@@ -21,9 +22,12 @@ export async function clearDeviceData({ draftPhotoStore, googleSignIn, localNoti
   ]);
 }
 
-/** Signs `userId` out, if they are still signed in, and removes their data from the device. */
+/** Signs `userId` out, if they are still signed in, and removes their data, including walks, from the device. */
 export async function endSession(services, userId) {
   if (useSessionStore.getState().authUser?.id !== userId) return;
   await signOutUser(services.backend);
-  await clearDeviceData(services);
+  await Promise.all([
+    removeKeys(services.storage, (key) => key.startsWith(getUserStorageKey(userId, 'walk:'))),
+    clearDeviceData(services),
+  ]);
 }
