@@ -5,8 +5,8 @@ export default defineConfig({
   testDir: 'test/e2e',
   reporter: 'list',
   forbidOnly: true,
-  fullyParallel: true,
-  workers: 2,
+  // All tests share one Firestore emulator, which is not reliable under parallel use.
+  workers: 1,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: { launchOptions: getLaunchOptions(), actionTimeout: 30_000, screenshot: 'only-on-failure' },

@@ -27,7 +27,6 @@ export function startEmulators() {
     ],
     env: {
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
-      JAVA_TOOL_OPTIONS: `-Xmx1g ${process.env.JAVA_TOOL_OPTIONS ?? ''}`,
     },
     readyText: 'All emulators ready',
   });
