@@ -1,12 +1,13 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
+import { createErrorLogger } from '../utils/createErrorLogger.js';
 import { isRetryableError } from '../utils/errorMessages.js';
 import { getUserStorageKey } from '../utils/storageKeys.js';
 
 const FORMAT_VERSION = 1;
 
 // A storage failure leaves the outbox working in memory.
-const logStorageError = (error) => console.warn('Outbox storage failed', error);
+const logStorageError = createErrorLogger('Outbox storage');
 
 /**
  * Keeps a user's messages on the device until the server has them, and sends them in the order written.

@@ -2,10 +2,11 @@ import { useCallback } from 'react';
 import { useCurrentUser } from '../context/CurrentUserContext.js';
 import { useServices } from '../context/ServicesContext.js';
 import { useSessionStore } from '../context/sessionStore.js';
+import { createErrorLogger } from '../utils/createErrorLogger.js';
 import { getUserStorageKey } from '../utils/storageKeys.js';
 
 const getStorageKey = (userId) => getUserStorageKey(userId, 'activeRole');
-const logStorageError = (error) => console.warn('activeRole storage failed', error);
+const logStorageError = createErrorLogger('activeRole storage');
 
 export const loadActiveRole = (storage, userId) =>
   storage.getItem(getStorageKey(userId)).catch(logStorageError);

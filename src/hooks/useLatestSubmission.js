@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { subscribeToLatestSubmission } from '../api/verification.js';
 import { useCurrentUser } from '../context/CurrentUserContext.js';
 import { useServices } from '../context/ServicesContext.js';
+import { createErrorLogger } from '../utils/createErrorLogger.js';
 import { getUserStorageKey } from '../utils/storageKeys.js';
 import { useSubscription } from './useSubscription.js';
 
@@ -31,9 +32,7 @@ export function useLatestSubmission() {
 
   useEffect(() => {
     if (!isConfirmed) return;
-    deleteOtherDrafts(services, userId, draftId).catch((error) =>
-      console.warn('deleteOtherDrafts failed', error),
-    );
+    deleteOtherDrafts(services, userId, draftId).catch(createErrorLogger('deleteOtherDrafts'));
   }, [draftId, isConfirmed, services, userId]);
 
   return { ...result, data: result.data && { submission, draftId } };

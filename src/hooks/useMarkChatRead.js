@@ -6,11 +6,12 @@ import { getPartyRole } from '../../functions/domain/transitions.js';
 import { markChatRead } from '../api/chats.js';
 import { useCurrentUser } from '../context/CurrentUserContext.js';
 import { useServices } from '../context/ServicesContext.js';
+import { createErrorLogger } from '../utils/createErrorLogger.js';
 import { useIsAppActive } from './useIsAppActive.js';
 import { useUnreadMessageIds } from './useUnreadMessages.js';
 
 // The badge stays until the chat is next opened.
-const logReadStateError = (error) => console.warn('Marking the chat as read failed', error.code);
+const logReadStateError = createErrorLogger('Marking the chat as read');
 
 /** While the chat of `booking` is on screen, marks its `messages` as read and removes its notification. */
 export function useMarkChatRead(booking, messages) {

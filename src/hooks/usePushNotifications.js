@@ -3,9 +3,10 @@ import { getChatPath } from '../../functions/domain/links.js';
 import { updateUser } from '../api/users.js';
 import { useCurrentUser } from '../context/CurrentUserContext.js';
 import { useServices } from '../context/ServicesContext.js';
+import { createErrorLogger } from '../utils/createErrorLogger.js';
 
 // The next launch registers again.
-const logRegistrationError = (error) => console.warn('Push registration failed', error.code);
+const logRegistrationError = createErrorLogger('Push registration');
 
 function isFocusedChatLink(stackNavigation, link) {
   const { routes, index } = stackNavigation.getState();

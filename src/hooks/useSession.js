@@ -4,10 +4,11 @@ import { subscribeToAuthUser } from '../api/auth.js';
 import { clearDeviceData } from '../context/endSession.js';
 import { useServices } from '../context/ServicesContext.js';
 import { useSessionStore } from '../context/sessionStore.js';
+import { createErrorLogger } from '../utils/createErrorLogger.js';
 import { loadActiveRole } from './useActiveRole.js';
 import { useUserDocument } from './useUserDocument.js';
 
-const logCleanupError = (error) => console.warn('Clearing device data failed', error);
+const logCleanupError = createErrorLogger('Clearing device data');
 
 /** Returns the session as an async result whose `data` is `{ authUser, user }`; either may be null. */
 export function useSession() {

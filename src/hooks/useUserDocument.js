@@ -1,13 +1,14 @@
 import { useEffect, useState } from 'react';
 import { subscribeToUser } from '../api/users.js';
 import { useServices } from '../context/ServicesContext.js';
+import { createErrorLogger } from '../utils/createErrorLogger.js';
 import { getUserStorageKey } from '../utils/storageKeys.js';
 import { useSubscription } from './useSubscription.js';
 
 const FORMAT_VERSION = 1;
 
 const getStorageKey = (userId) => getUserStorageKey(userId, 'profile');
-const logStorageError = (error) => console.warn('Profile storage failed', error);
+const logStorageError = createErrorLogger('Profile storage');
 
 function serializeUser({ id, displayName, city, isProvider, isVerifier, notificationsEnabled }) {
   const user = { id, displayName, city, isProvider, isVerifier, notificationsEnabled };

@@ -1,4 +1,5 @@
 import { markNotificationsRead, subscribeToUnreadNotifications } from '../api/notifications.js';
+import { createErrorLogger } from '../utils/createErrorLogger.js';
 
 /**
  * Receives the signed-in user's pushes.
@@ -11,7 +12,7 @@ import { markNotificationsRead, subscribeToUnreadNotifications } from '../api/no
  */
 
 const getNotificationId = (link) => `push:${link}`;
-const logDeliveryError = (error) => console.warn('Push delivery failed', error.code ?? error.message);
+const logDeliveryError = createErrorLogger('Push delivery');
 
 /** @returns {PushService} The counterpart of the functions' inbox PushSender. It works while the app runs. */
 export function createInboxPushService({ backend, localNotifications }) {

@@ -1,4 +1,4 @@
-import { createErrorLogger } from './createErrorLogger.js';
+import { createErrorLogger } from '../utils/createErrorLogger.js';
 import { serializeValue } from './versionedJson.js';
 
 // Not a user's key: the setting that the tip describes belongs to the phone.

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { DomainError } from '../../functions/domain/errors.js';
 import { createBatteryTip } from './batteryTip.js';
-import { createErrorLogger } from './createErrorLogger.js';
+import { createErrorLogger } from '../utils/createErrorLogger.js';
 import { createLocationTask } from './locationTask.js';
 import { cancelWalkNotifications } from './walkNotifications.js';
 import { createWalkRegistry } from './walkRegistry.js';

@@ -3,7 +3,7 @@ import { resetNetwork } from '../api/network.js';
 import { createDocumentId } from '../api/requests.js';
 import * as walkRecording from '../api/walkRecording.js';
 import { subscribeToWalkSession } from '../api/walks.js';
-import { createErrorLogger } from './createErrorLogger.js';
+import { createErrorLogger } from '../utils/createErrorLogger.js';
 import { createTracking } from './createTracking.js';
 import { createServerClock } from './serverClock.js';
 

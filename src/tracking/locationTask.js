@@ -1,4 +1,4 @@
-import { createErrorLogger } from './createErrorLogger.js';
+import { createErrorLogger } from '../utils/createErrorLogger.js';
 
 /** Runs location updates and the persistent notification as one unit: never the first without the second. */
 export function createLocationTask({ location, foregroundService, localNotifications }) {

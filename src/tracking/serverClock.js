@@ -1,5 +1,5 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { createErrorLogger } from './createErrorLogger.js';
+import { createErrorLogger } from '../utils/createErrorLogger.js';
 import { parseValue, serializeValue } from './versionedJson.js';
 
 const STORAGE_KEY = 'serverClock';

@@ -1,4 +1,4 @@
-import { createErrorLogger } from './createErrorLogger.js';
+import { createErrorLogger } from '../utils/createErrorLogger.js';
 import { TRACKING_PROBLEMS } from './trackingProblems.js';
 import { createWalkHistory } from './walkHistory.js';
 import { createServiceContent, createWalkNotifications } from './walkNotifications.js';

@@ -1,4 +1,4 @@
-import { createErrorLogger } from './createErrorLogger.js';
+import { createErrorLogger } from '../utils/createErrorLogger.js';
 import { createWalkUploader } from './walkUploader.js';
 
 // Longer than a startWalk call can run on the server.

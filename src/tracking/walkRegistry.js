@@ -1,6 +1,6 @@
 import pTimeout from 'p-timeout';
 import { createStore } from 'zustand/vanilla';
-import { createErrorLogger } from './createErrorLogger.js';
+import { createErrorLogger } from '../utils/createErrorLogger.js';
 import { listStoredWalkIds, openStoredWalk } from './storedWalk.js';
 import { createTrackedWalk } from './trackedWalk.js';
 import { connectWalk } from './walkConnection.js';

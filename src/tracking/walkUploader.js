@@ -1,7 +1,7 @@
 import { DomainError } from '../../functions/domain/errors.js';
 import { MAX_LATE_RECORD_COUNT, STREAM_NAMES } from '../../functions/domain/walkRecords.js';
 import { getBackoffDelayMs } from '../utils/backoff.js';
-import { createErrorLogger } from './createErrorLogger.js';
+import { createErrorLogger } from '../utils/createErrorLogger.js';
 
 const BATCH_RECORD_COUNT = 100;
 const STALL_TIMEOUT_MS = 10_000;

@@ -1,11 +1,12 @@
 // Form drafts. None of these functions rejects, so that a storage failure never blocks a form.
+import { createErrorLogger } from './createErrorLogger.js';
 
 const FORMAT_VERSION = 1;
 
 // A draft stays here until storage has accepted it, so that a form's next screen finds it on a full device.
 const unsavedTexts = new Map();
 
-const logStorageError = (error) => console.warn('Draft storage failed', error);
+const logStorageError = createErrorLogger('Draft storage');
 
 /** Resolves to `{ requestId, values }`, or null. */
 export async function readDraft(storage, key) {
