@@ -1,18 +1,11 @@
 import { DomainError } from '../domain/errors.js';
 import { decisionInputSchema } from '../domain/schemas/verification.js';
 import { defineCallable } from '../middleware/definitions.js';
-import { getDocument } from '../middleware/documents.js';
 import { notifyProvider } from './notifyProvider.js';
 import { recordDecision } from './recordDecision.js';
 import { getReviewableSubmission } from './submissions.js';
 
-async function assertRepeatedDecision(
-  { db },
-  transaction,
-  submission,
-  { status, verifierId, reason = null },
-) {
-  const { decisions } = await getDocument(db.doc(`verificationReviews/${submission.id}`), transaction);
+function assertRepeatedDecision(submission, { decisions }, { status, verifierId, reason = null }) {
   if (
     decisions[0].verifierId !== verifierId ||
     submission.status !== status ||
@@ -57,12 +50,12 @@ export const decideSubmission = defineCallable({
   async handler(context, { userId: verifierId, input }) {
     const decision = { ...input, verifierId };
     const decidedSubmission = await context.db.runTransaction(async (transaction) => {
-      const { submission, profile } = await getReviewableSubmission(context, decision, transaction);
+      const { submission, review, profile } = await getReviewableSubmission(context, decision, transaction);
       if (submission.status === 'pending') {
         await PROFILE_UPDATES[decision.status](context, transaction, profile, submission);
         recordDecision(context, transaction, submission, decision);
       } else {
-        await assertRepeatedDecision(context, transaction, submission, decision);
+        assertRepeatedDecision(submission, review, decision);
       }
       return submission;
     });

@@ -1,5 +1,5 @@
 import { isSameImage } from '../images/fingerprint.js';
-import { getDocument, getDocuments, listDocuments } from '../middleware/documents.js';
+import { getDocuments, listDocuments } from '../middleware/documents.js';
 
 const CANDIDATE_LIMIT = 20;
 
@@ -12,8 +12,7 @@ const listMatchingPhotos = (review, candidate) =>
  * Returns `{ submissionId, publicName, status, photoNames }` for each submission of another account that has
  * one of this submission's photos. It runs on every view, so that the earlier of the two is flagged as well.
  */
-export async function findDuplicates({ db }, submissionId) {
-  const review = await getDocument(db.doc(`verificationReviews/${submissionId}`));
+export async function findDuplicates({ db }, review) {
   const candidates = await listDocuments(
     db
       .collection('verificationReviews')

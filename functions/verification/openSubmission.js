@@ -21,10 +21,10 @@ export const openSubmission = defineCallable({
   role: 'verifier',
   schema: submissionIdInputSchema,
   async handler(context, { userId: verifierId, input: { submissionId } }) {
-    const { submission } = await getReviewableSubmission(context, { submissionId, verifierId });
+    const { submission, review } = await getReviewableSubmission(context, { submissionId, verifierId });
     const [links, duplicates] = await Promise.all([
       hasRetainedImages(submission, context.getNow()) ? issueLinks(context, submission, verifierId) : null,
-      findDuplicates(context, submissionId),
+      findDuplicates(context, review),
     ]);
     return { providerId: submission.providerId, links, duplicates };
   },

@@ -1,5 +1,5 @@
 import { DomainError } from '../domain/errors.js';
-import { getDocument, listDocuments } from '../middleware/documents.js';
+import { getDocument, getDocuments, listDocuments } from '../middleware/documents.js';
 
 /** Returns the most recent submission of `providerId`, or null. */
 export async function getLatestSubmission({ db }, providerId, transaction) {
@@ -14,9 +14,10 @@ export async function getLatestSubmission({ db }, providerId, transaction) {
   return submission;
 }
 
-/** Reads a submission and its provider's profile for a verifier, who must not be that provider. */
+/** Reads a submission, its review and its provider's profile for a verifier other than that provider. */
 export async function getReviewableSubmission({ db }, { submissionId, verifierId }, transaction) {
-  const submission = await getDocument(db.doc(`verificationSubmissions/${submissionId}`), transaction);
+  const paths = [`verificationSubmissions/${submissionId}`, `verificationReviews/${submissionId}`];
+  const [submission, review] = await getDocuments(db, paths, transaction);
   // An account deletion removes the profile before the submissions.
   const profile =
     submission && (await getDocument(db.doc(`providerProfiles/${submission.providerId}`), transaction));
@@ -24,5 +25,5 @@ export async function getReviewableSubmission({ db }, { submissionId, verifierId
   if (submission.providerId === verifierId) {
     throw new DomainError('self-review', `The caller is the provider of submissionId=${submissionId}`);
   }
-  return { submission, profile };
+  return { submission, review, profile };
 }
