@@ -1,11 +1,9 @@
+import { createPartyQueries } from '../bookings/partyQueries.js';
 import { listDocuments } from '../middleware/documents.js';
 
 /** Counts the user's bookings, in either role, that have one of `statuses`; inside `transaction` if given. */
 export async function countBookings({ db }, { userId, statuses }, transaction) {
-  const queries = [
-    db.collection('bookings').where('ownerId', '==', userId).where('status', 'in', statuses),
-    db.collection('bookings').where('providerId', '==', userId).where('status', 'in', statuses),
-  ];
+  const queries = Object.values(createPartyQueries(db, { userId, statuses }));
   const results = await Promise.all(queries.map((query) => listDocuments(query.select(), transaction)));
   return results.flat().length;
 }

@@ -1,5 +1,6 @@
 import { OPEN_STATUSES } from '../domain/transitions.js';
 import { iteratePages } from '../middleware/documents.js';
+import { createPartyQueries } from './partyQueries.js';
 import { transitionBooking } from './transitionBooking.js';
 
 // The bookings of one page are canceled concurrently.
@@ -10,11 +11,7 @@ const PAGE_SIZE = 10;
  * @param {{ userId: string, role: 'owner' | 'provider', reason: 'provider_revoked' | 'account_deleted' }} request
  */
 export async function cancelOpenBookings(context, { userId, role, reason }) {
-  const { db } = context;
-  const query =
-    role === 'owner'
-      ? db.collection('bookings').where('ownerId', '==', userId).where('status', 'in', OPEN_STATUSES)
-      : db.collection('bookings').where('providerId', '==', userId).where('status', 'in', OPEN_STATUSES);
+  const query = createPartyQueries(context.db, { userId, statuses: OPEN_STATUSES })[role];
 
   async function cancelBookingIfOpen({ id: bookingId }) {
     try {

@@ -1,9 +1,8 @@
 import { isActiveUser } from '../domain/accounts.js';
 import { MAX_UNREAD_COUNT } from '../domain/chat.js';
-import { convertSnapshot } from '../domain/documents.js';
 import { getChatPath } from '../domain/links.js';
 import { defineCreateTrigger } from '../middleware/definitions.js';
-import { getDocument } from '../middleware/documents.js';
+import { getDocument, getDocuments } from '../middleware/documents.js';
 import { sendNotification } from '../notifications/sendNotification.js';
 import { createPreview } from './createPreview.js';
 
@@ -21,12 +20,8 @@ function recordMessage({ db }, { id, bookingId, senderId, text, sentAt }) {
     const delivery = getDelivery(booking, senderId);
     const recipientReference = db.doc(`users/${delivery.recipientId}`);
     const stateReference = recipientReference.collection('chatReadStates').doc(bookingId);
-    const snapshots = await transaction.getAll(
-      db.doc(`users/${senderId}`),
-      recipientReference,
-      stateReference,
-    );
-    const [sender, recipient, readState] = snapshots.map(convertSnapshot);
+    const paths = [`users/${senderId}`, recipientReference.path, stateReference.path];
+    const [sender, recipient, readState] = await getDocuments(db, paths, transaction);
     // A late event must not restore what account deletion has removed.
     if (!isActiveUser(sender)) return null;
 

@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { createPartyQueries } from '../bookings/partyQueries.js';
 import { createImageUrl } from '../domain/images.js';
 import { ACTIVE_STATUSES } from '../domain/transitions.js';
 import { defineBatchJob } from '../middleware/defineBatchJob.js';
@@ -15,14 +16,8 @@ async function isPhotoInUse({ db }, transaction, { id, ownerId }) {
     getDocument(db.doc(`providerProfiles/${ownerId}`), transaction),
   ]);
   if (!pets.empty || profile?.photoUrl === photoUrl) return true;
-  const activeBookings = await Promise.all([
-    listDocuments(
-      db.collection('bookings').where('ownerId', '==', ownerId).where('status', 'in', ACTIVE_STATUSES),
-    ),
-    listDocuments(
-      db.collection('bookings').where('providerId', '==', ownerId).where('status', 'in', ACTIVE_STATUSES),
-    ),
-  ]);
+  const queries = Object.values(createPartyQueries(db, { userId: ownerId, statuses: ACTIVE_STATUSES }));
+  const activeBookings = await Promise.all(queries.map((query) => listDocuments(query)));
   return activeBookings
     .flat()
     .some(

@@ -1,7 +1,7 @@
 import { isActiveUser } from '../domain/accounts.js';
-import { convertSnapshot } from '../domain/documents.js';
 import { DomainError } from '../domain/errors.js';
 import { addRating } from '../domain/reviews.js';
+import { getDocuments } from '../middleware/documents.js';
 
 /** Stores the only review of `booking` and updates its provider's rating, in one transaction. */
 export function storeReview({ db }, booking, { stars, text, createdAt }) {
@@ -9,8 +9,8 @@ export function storeReview({ db }, booking, { stars, text, createdAt }) {
   const reviewReference = db.doc(`reviews/${bookingId}`);
   const profileReference = db.doc(`providerProfiles/${providerId}`);
   return db.runTransaction(async (transaction) => {
-    const snapshots = await transaction.getAll(reviewReference, profileReference, db.doc(`users/${ownerId}`));
-    const [existingReview, profile, owner] = snapshots.map(convertSnapshot);
+    const paths = [reviewReference.path, profileReference.path, `users/${ownerId}`];
+    const [existingReview, profile, owner] = await getDocuments(db, paths, transaction);
     if (existingReview) throw new DomainError('already-reviewed', `bookingId=${bookingId} has a review`);
     if (!isActiveUser(owner)) {
       throw new DomainError('account-missing', `The owner of bookingId=${bookingId} is being deleted`);
